@@ -1,0 +1,74 @@
+import type {Clip, Lane, Project} from '@/engine/film/model';
+import {locateClip} from '@/engine/film/queries';
+import {UserError} from '@/utils/UserError';
+
+export function replaceAtIndex<Item>(
+  items: readonly Item[],
+  index: number,
+  item: Item,
+): Item[] {
+  const copy = items.slice();
+  copy[index] = item;
+  return copy;
+}
+
+export function assertUnlocked(lane: Lane): void {
+  if (lane.locked) {
+    throw new UserError('This lane is locked.', 'Unlock it to make changes.');
+  }
+}
+
+export function updateLane(
+  project: Project,
+  laneId: string,
+  update: (lane: Lane) => Lane,
+): Project {
+  const laneIndex = project.lanes.findIndex(lane => lane.id === laneId);
+  if (laneIndex < 0) {
+    return project;
+  }
+  const updated = update(project.lanes[laneIndex]);
+  return updated === project.lanes[laneIndex]
+    ? project
+    : {...project, lanes: replaceAtIndex(project.lanes, laneIndex, updated)};
+}
+
+/** Replaces a clip in place. `update` must keep the lane's clips in order. */
+export function updateClip(
+  project: Project,
+  clipId: string,
+  update: (clip: Clip) => Clip,
+): Project {
+  const location = locateClip(project, clipId);
+  if (!location) {
+    return project;
+  }
+  assertUnlocked(location.lane);
+  const updated = update(location.clip);
+  if (updated === location.clip) {
+    return project;
+  }
+  return updateLane(project, location.lane.id, lane => ({
+    ...lane,
+    clips: replaceAtIndex(lane.clips, location.clipIndex, updated),
+  }));
+}
+
+export function setClipFields(
+  project: Project,
+  clipId: string,
+  fields: Partial<Clip>,
+): Project {
+  return updateClip(project, clipId, clip => ({...clip, ...fields}));
+}
+
+export function setPayloadFields<Props>(
+  project: Project,
+  clipId: string,
+  fields: Partial<Props>,
+): Project {
+  return updateClip(project, clipId, clip => ({
+    ...clip,
+    payload: {...clip.payload, ...fields},
+  }));
+}

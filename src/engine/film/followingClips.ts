@@ -1,0 +1,22 @@
+import type {Lane, Project} from './model';
+import {getFilmFrameCount} from './time';
+
+/** Resizes each `followsFilm` clip that is alone on its lane to span the film. */
+export function syncFollowingClips(project: Project): Project {
+  const frameCount = getFilmFrameCount(project);
+  const isOutdated = ({clips}: Lane): boolean =>
+    clips.length === 1 &&
+    clips[0].followsFilm &&
+    (clips[0].startFrame !== 0 || clips[0].frameCount !== frameCount);
+  if (!project.lanes.some(isOutdated)) {
+    return project;
+  }
+  return {
+    ...project,
+    lanes: project.lanes.map(lane =>
+      isOutdated(lane)
+        ? {...lane, clips: [{...lane.clips[0], startFrame: 0, frameCount}]}
+        : lane,
+    ),
+  };
+}

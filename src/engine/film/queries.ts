@@ -1,0 +1,73 @@
+import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
+import type {Asset, Clip, Lane, Project} from './model';
+
+export interface ClipLocation {
+  clip: Clip;
+  clipIndex: number;
+  lane: Lane;
+  laneIndex: number;
+}
+
+const getIndexesById = memoizeByIdentity((records: readonly {id: string}[]) => {
+  const indexes = new Map<string, number>();
+  records.forEach((record, index) => indexes.set(record.id, index));
+  return indexes;
+});
+
+export function findById<Item extends {id: string}>(
+  records: readonly Item[],
+  id: string | null,
+): Item | undefined {
+  const index = id === null ? undefined : getIndexesById(records).get(id);
+  return index === undefined ? undefined : records[index];
+}
+
+export function findAsset(
+  project: Project,
+  assetId: string | null,
+): Asset | undefined {
+  return findById(project.assets, assetId);
+}
+
+export function locateClip(
+  project: Project,
+  clipId: string | null,
+): ClipLocation | undefined {
+  if (clipId === null) {
+    return undefined;
+  }
+  for (let laneIndex = 0; laneIndex < project.lanes.length; laneIndex++) {
+    const lane = project.lanes[laneIndex];
+    const clipIndex = getIndexesById(lane.clips).get(clipId);
+    if (clipIndex !== undefined) {
+      return {clip: lane.clips[clipIndex], clipIndex, lane, laneIndex};
+    }
+  }
+  return undefined;
+}
+
+export function findClip(
+  project: Project,
+  clipId: string | null,
+): Clip | undefined {
+  return locateClip(project, clipId)?.clip;
+}
+
+/** The index of the last clip that starts at or before `frame`, or -1. */
+export function findClipIndexAtOrBefore(lane: Lane, frame: number): number {
+  let low = 0;
+  let high = lane.clips.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (lane.clips[middle].startFrame <= frame) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low - 1;
+}
+
+export function countClips(project: Project): number {
+  return project.lanes.reduce((count, lane) => count + lane.clips.length, 0);
+}

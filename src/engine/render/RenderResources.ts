@@ -1,0 +1,87 @@
+import type {
+  SkPaint,
+  SkRuntimeEffect,
+  SkSurface,
+  SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
+import type {Size} from '@/engine/geometry/rect';
+import {LruCache} from '@/utils/LruCache';
+import {SurfacePool} from './SurfacePool';
+import type {Disposable, SkiaApi} from './types';
+
+const MAX_CACHED_OBJECT_COUNT = 256;
+const MAX_SCRATCH_BYTES = 160 * 1024 * 1024;
+
+/** Owns the Skia objects that drawing needs, for one scope or across frames. */
+export class RenderResources {
+  readonly surfaces: SurfacePool;
+  readonly fontProvider: SkTypefaceFontProvider;
+  /** Registered families to try, in order, for a glyph that a text's own font lacks. */
+  fallbackFamilies: readonly string[] = [];
+
+  private readonly effects = new Map<string, SkRuntimeEffect>();
+  private readonly cachedObjects = new LruCache<unknown, Disposable>(value =>
+    value.dispose(),
+  );
+  private readonly scopedObjects: Disposable[] = [];
+
+  constructor(
+    readonly skia: SkiaApi,
+    createSurface: (size: Size) => SkSurface,
+  ) {
+    this.surfaces = new SurfacePool(createSurface);
+    this.fontProvider = skia.TypefaceFontProvider.Make();
+  }
+
+  /** Compiles the SkSL `source` on first use. */
+  getEffect(source: string): SkRuntimeEffect {
+    const effect =
+      this.effects.get(source) ?? this.skia.RuntimeEffect.Make(source);
+    if (!effect) {
+      throw new Error(`SkSL compilation failed for source:\n${source}`);
+    }
+    this.effects.set(source, effect);
+    return effect;
+  }
+
+  /** Keeps an object across frames under `key`, a string or an immutable object. */
+  getCachedObject<Value extends Disposable>(
+    key: unknown,
+    createValue: () => Value,
+  ): Value {
+    let value = this.cachedObjects.get(key) as Value | undefined;
+    if (!value) {
+      value = createValue();
+      this.cachedObjects.add(key, value);
+    }
+    return value;
+  }
+
+  /** Disposes `value` when the innermost `runInScope` returns. */
+  addToScope<Value extends Disposable>(value: Value): Value {
+    this.scopedObjects.push(value);
+    return value;
+  }
+
+  runInScope<Result>(task: () => Result): Result {
+    const outerCount = this.scopedObjects.length;
+    try {
+      return task();
+    } finally {
+      while (this.scopedObjects.length > outerCount) {
+        this.scopedObjects.pop()?.dispose();
+      }
+    }
+  }
+
+  /** An anti-aliased paint that lives until the end of the scope. */
+  createPaint(): SkPaint {
+    return this.addToScope(this.skia.Paint());
+  }
+
+  /** Call between frames. */
+  trimCaches(): void {
+    this.cachedObjects.trimToCost(MAX_CACHED_OBJECT_COUNT);
+    this.surfaces.trimToBytes(MAX_SCRATCH_BYTES);
+  }
+}

@@ -1,0 +1,86 @@
+import type {SkCanvas, SkImage, SkShader} from '@shopify/react-native-skia';
+import type {Matrix3} from '@/engine/geometry/matrix3';
+import type {Size} from '@/engine/geometry/rect';
+import type {RenderResources} from './RenderResources';
+import {FilterMode, MipmapMode, TileMode} from './skiaEnums';
+import type {SourceFrame} from './types';
+
+const TRANSPARENT = new Float32Array(4);
+
+const PASS_THROUGH_SKSL = `
+uniform shader source;
+half4 main(float2 point) { return source.eval(point); }`;
+
+export function createImageShader(image: SkImage): SkShader {
+  return image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
+}
+
+/** Wraps an upright `image` as a frame. Releasing the frame disposes the image. */
+export function createImageFrame(image: SkImage): SourceFrame {
+  const shader = createImageShader(image);
+  return {
+    shader,
+    width: image.width(),
+    height: image.height(),
+    rotation: 0,
+    mirrored: false,
+    release() {
+      shader.dispose();
+      image.dispose();
+    },
+  };
+}
+
+/** Returns a scoped shader that shows `source` transformed by `matrix`. */
+export function transformShader(
+  source: SkShader,
+  matrix: Matrix3,
+  resources: RenderResources,
+): SkShader {
+  const localMatrix = resources.addToScope(resources.skia.Matrix(matrix));
+  return resources.addToScope(
+    resources
+      .getEffect(PASS_THROUGH_SKSL)
+      .makeShaderWithChildren([], [source], localMatrix),
+  );
+}
+
+/** Returns a scoped instance of the SkSL `source`. */
+export function createEffectShader(
+  source: string,
+  uniforms: number[],
+  children: SkShader[],
+  resources: RenderResources,
+): SkShader {
+  return resources.addToScope(
+    resources.getEffect(source).makeShaderWithChildren(uniforms, children),
+  );
+}
+
+/** One offscreen pass: runs `draw` on a cleared scratch surface and returns the result as a scoped shader. */
+export function renderOffscreen(
+  size: Size,
+  resources: RenderResources,
+  draw: (canvas: SkCanvas) => void,
+): SkShader {
+  const surface = resources.surfaces.leaseSurface(size);
+  // Scopes unwind in reverse, so the snapshot is gone before the surface is reused. That avoids a copy.
+  resources.addToScope({
+    dispose: () => resources.surfaces.returnSurface(surface),
+  });
+  const canvas = surface.getCanvas();
+  const saveCount = canvas.save();
+  try {
+    canvas.clear(TRANSPARENT);
+    resources.runInScope(() => draw(canvas));
+  } finally {
+    canvas.restoreToCount(saveCount);
+  }
+  const image = resources.addToScope(surface.makeImageSnapshot());
+  return resources.addToScope(createImageShader(image));
+}

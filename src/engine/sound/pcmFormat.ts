@@ -1,0 +1,5 @@
+/** The one format of decoded sound: interleaved 16-bit stereo at 48 kHz. */
+export const SAMPLE_RATE = 48_000;
+export const CHANNEL_COUNT = 2;
+/** The size of one sample of both channels. */
+export const BYTES_PER_PCM_FRAME = 4;

@@ -1,0 +1,3 @@
+declare module '@shopify/react-native-skia/lib/module/skia/types' {
+  export * from '@shopify/react-native-skia';
+}
