@@ -1,0 +1,67 @@
+import {LIMITS} from '@/engine/film/constants';
+import {createOpenError} from '@/engine/film/readDocument';
+import type {ArchiveEntry} from '@/services/ports/storage';
+
+export const DOCUMENT_NAME = 'project.json';
+
+export interface PackageLayout {
+  /** The directory that holds project.json, with its trailing slash; empty for the archive's root. */
+  rootPrefix: string;
+  /** Every file of the film, relative to `rootPrefix`. */
+  relativePaths: string[];
+  unpackedBytes: number;
+}
+
+/** Whether `path` stays inside the directory that it is appended to. */
+export function isSafeRelativePath(path: string): boolean {
+  return (
+    !/^[a-z]:|[\\\0]/i.test(path) &&
+    path.split('/').every(segment => !['', '.', '..'].includes(segment))
+  );
+}
+
+function isDesktopMetadata({path}: ArchiveEntry): boolean {
+  return /(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/.test(
+    path,
+  );
+}
+
+/** Finds the film in an archive's listing, and refuses the archive before anything is unpacked. */
+export function inspectPackageEntries(
+  allEntries: readonly ArchiveEntry[],
+): PackageLayout {
+  if (allEntries.length > LIMITS.packageEntryCount) {
+    throw createOpenError('The package holds more than 5,000 files.');
+  }
+  const unsafeEntry = allEntries.find(
+    entry => !isSafeRelativePath(entry.path.replace(/^\.\//, '')),
+  );
+  if (unsafeEntry) {
+    throw createOpenError(
+      `The package holds an unsafe path: ${unsafeEntry.path}`,
+    );
+  }
+  const entries = allEntries.filter(entry => !isDesktopMetadata(entry));
+  const documentEntry =
+    entries.find(entry => entry.path === DOCUMENT_NAME) ??
+    entries.find(
+      entry => entry.path.slice(entry.path.indexOf('/') + 1) === DOCUMENT_NAME,
+    );
+  if (!documentEntry) {
+    throw createOpenError('The package has no project.json.');
+  }
+  if (documentEntry.byteCount > LIMITS.documentBytes) {
+    throw createOpenError('Its project.json is larger than 32 MB.');
+  }
+  const rootPrefix = documentEntry.path.slice(0, -DOCUMENT_NAME.length);
+  const filmEntries = entries.filter(entry =>
+    entry.path.startsWith(rootPrefix),
+  );
+  return {
+    rootPrefix,
+    relativePaths: [
+      ...new Set(filmEntries.map(entry => entry.path.slice(rootPrefix.length))),
+    ],
+    unpackedBytes: filmEntries.reduce((sum, entry) => sum + entry.byteCount, 0),
+  };
+}

@@ -1,0 +1,73 @@
+import {PROJECT_SHORT_SIDE, getOutputSize} from '@/engine/film/frameSize';
+import type {Project} from '@/engine/film/model';
+import type {Renderer} from '@/services/render/Renderer';
+import type {SwapChain} from '@/services/render/SwapChain';
+import {ResolutionGovernor} from './ResolutionGovernor';
+
+export interface PreviewRequest {
+  project: Project;
+  timeMs: number;
+  /** The canvas's short side on screen, in pixels. */
+  shortSide: number;
+  isPlaying: boolean;
+}
+
+/** Renders the latest request, and skips those that arrive while a frame is in progress. */
+export class PreviewLoop {
+  private readonly governor = new ResolutionGovernor();
+  private pendingRequest: PreviewRequest | null = null;
+  private runningLoop: Promise<void> | null = null;
+
+  constructor(
+    private readonly renderer: Renderer,
+    private readonly swapChain: SwapChain,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  /** Resolves once this request, or a later one, is on screen. */
+  requestFrame(request: PreviewRequest): Promise<void> {
+    this.pendingRequest = request;
+    this.runningLoop ??= this.renderPendingRequests();
+    return this.runningLoop;
+  }
+
+  /** Drops the pending request and closes the decoders. */
+  async suspend(): Promise<void> {
+    this.pendingRequest = null;
+    await this.runningLoop;
+    await this.renderer.closeDecoders();
+  }
+
+  private async renderPendingRequests(): Promise<void> {
+    while (this.pendingRequest) {
+      const request = this.pendingRequest;
+      this.pendingRequest = null;
+      await this.renderRequest(request).catch(this.onError);
+    }
+    this.runningLoop = null;
+  }
+
+  private async renderRequest({
+    project,
+    timeMs,
+    shortSide,
+    isPlaying,
+  }: PreviewRequest): Promise<void> {
+    const fullShortSide = Math.min(shortSide, PROJECT_SHORT_SIDE);
+    const size = getOutputSize(
+      project.aspect,
+      Math.ceil(fullShortSide * (isPlaying ? this.governor.getScale() : 1)),
+    );
+    const options = {
+      looksAhead: isPlaying,
+      decodeScale: fullShortSide / PROJECT_SHORT_SIDE,
+    };
+    const startedAtMs = Date.now();
+    await this.swapChain.drawAndPresent(size, surface =>
+      this.renderer.render(project, timeMs, surface, options),
+    );
+    if (isPlaying) {
+      this.governor.recordFrameTime(Date.now() - startedAtMs);
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import type {SourceFrame} from '@/engine/render/types';
+import type {DecoderPort, FrameSource} from '@/services/ports/media';
+import {PortError} from '@/services/ports/PortError';
+import {withTimeout} from '@/utils/withTimeout';
+
+const DECODE_TIMEOUT_MS = 30_000;
+
+export interface FrameRequest {
+  path: string;
+  sourceUs: number;
+  maxSide: number;
+}
+
+/** One open video decoder and its position. */
+export class DecoderLease {
+  private source: Promise<FrameSource>;
+
+  constructor(
+    decoder: DecoderPort,
+    private lastRequest: FrameRequest,
+  ) {
+    this.source = decoder.openFrameSource(
+      lastRequest.path,
+      lastRequest.maxSide,
+    );
+  }
+
+  /** How far this decoder must move for `request`; Infinity when it cannot serve it. */
+  getSeekDistanceUs(request: FrameRequest): number {
+    const {path, maxSide, sourceUs} = this.lastRequest;
+    return path === request.path && maxSide === request.maxSide
+      ? Math.abs(request.sourceUs - sourceUs)
+      : Infinity;
+  }
+
+  decodeFrame(request: FrameRequest): Promise<SourceFrame> {
+    this.lastRequest = request;
+    return withTimeout(
+      this.source.then(source => source.getFrameAt(request.sourceUs)),
+      DECODE_TIMEOUT_MS,
+      () =>
+        new PortError(
+          'interrupted',
+          `decoding sourceUs=${request.sourceUs} exceeded ${DECODE_TIMEOUT_MS} ms`,
+        ),
+      frame => frame.release(),
+    );
+  }
+
+  /** Seeks to the first frame in the background. A failure is reported by the next `decodeFrame`. */
+  prefetchFrame(): void {
+    const {sourceUs} = this.lastRequest;
+    this.source = this.source.then(async source => {
+      await source.getFrameAt(sourceUs).then(
+        frame => frame.release(),
+        () => undefined,
+      );
+      return source;
+    });
+    this.source.catch(() => undefined);
+  }
+
+  async close(): Promise<void> {
+    await this.source.then(
+      source => source.close(),
+      () => undefined,
+    );
+  }
+}

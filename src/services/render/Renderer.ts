@@ -1,0 +1,173 @@
+import type {SkSurface} from '@shopify/react-native-skia';
+import {getFrameSize} from '@/engine/film/frameSize';
+import type {Project} from '@/engine/film/model';
+import {drawFrame} from '@/engine/render/drawFrame';
+import {listLayers, planFrame} from '@/engine/render/planFrame';
+import type {RenderResources} from '@/engine/render/RenderResources';
+import {createImageFrame} from '@/engine/render/shaders';
+import {
+  listSourceRequests,
+  listUpcomingRequests,
+  type SourceRequest,
+} from '@/engine/render/sourceRequests';
+import type {SourceFrame} from '@/engine/render/types';
+import type {MediaStore} from '@/services/MediaStore';
+import type {DecoderPort} from '@/services/ports/media';
+import {TaskQueue} from '@/utils/TaskQueue';
+import {DecoderPool} from './DecoderPool';
+import type {FontService} from './FontService';
+import type {StillCache} from './StillCache';
+
+/** Shared by decoded stills and scratch surfaces. */
+const MAX_TEXTURE_BYTES = 384 * 1024 * 1024;
+const DECODER_CAPACITY = 4;
+const DECODER_CAPACITY_4K = 2;
+const OUTPUT_SCALE_4K = 2;
+
+export interface RendererDependencies {
+  decoder: DecoderPort;
+  mediaStore: MediaStore;
+  resources: RenderResources;
+  stills: StillCache;
+  fonts: FontService;
+}
+
+export interface RenderOptions {
+  /** Prepares the sources after the next cut. For playback and export. */
+  looksAhead?: boolean;
+  /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
+  decodeScale?: number;
+  decoderCapacity?: number;
+}
+
+type LocatedRequest = SourceRequest & {path: string};
+
+function isVideoRequest(request: SourceRequest): boolean {
+  return request.asset.type === 'video';
+}
+
+/** The one render function. Each renderer has its own decoders, so consumers do not move each other's. */
+export class Renderer {
+  private readonly queue = new TaskQueue();
+  private readonly decoders: DecoderPool;
+
+  constructor(private readonly dependencies: RendererDependencies) {
+    this.decoders = new DecoderPool(dependencies.decoder, frame =>
+      this.copyFrame(frame),
+    );
+  }
+
+  /** Draws the film at `timeMs` over the whole of `surface`, whose size sets the resolution. */
+  render(
+    project: Project,
+    timeMs: number,
+    surface: SkSurface,
+    options: RenderOptions = {},
+  ): Promise<void> {
+    return this.queue.runTask(async () => {
+      const {resources, stills, fonts} = this.dependencies;
+      const outputSize = {width: surface.width(), height: surface.height()};
+      const scale =
+        options.decodeScale ??
+        outputSize.width / getFrameSize(project.aspect).width;
+      const capacity =
+        options.decoderCapacity ??
+        (scale >= OUTPUT_SCALE_4K ? DECODER_CAPACITY_4K : DECODER_CAPACITY);
+
+      const plan = planFrame(project, timeMs);
+      await fonts.loadFontsFor(listLayers(plan.items));
+      const requests = listSourceRequests(plan, scale);
+      const upcoming = options.looksAhead
+        ? listUpcomingRequests(project, timeMs, scale)
+        : [];
+      const frames = new Map<string, SourceFrame>();
+      try {
+        await this.acquireFrames(frames, requests, upcoming, capacity);
+        drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
+        surface.flush();
+      } finally {
+        frames.forEach(frame => frame.release());
+        resources.trimCaches();
+        stills.trimToBytes(
+          MAX_TEXTURE_BYTES - resources.surfaces.getByteCount(),
+        );
+      }
+    });
+  }
+
+  /** The next `render` opens them again. */
+  closeDecoders(): Promise<void> {
+    return this.queue.runTask(() => this.decoders.closeDecoders());
+  }
+
+  /** Fills `frames` by clip id, so that the caller can release them after a partial failure. */
+  private async acquireFrames(
+    frames: Map<string, SourceFrame>,
+    requests: SourceRequest[],
+    upcomingRequests: SourceRequest[],
+    capacity: number,
+  ): Promise<void> {
+    const {stills} = this.dependencies;
+    const visible = await this.locateRequests(requests);
+    const upcoming = await this.locateRequests(
+      upcomingRequests.filter(
+        ({clipId}) => !requests.some(request => request.clipId === clipId),
+      ),
+    );
+    const videoRequests = visible.filter(isVideoRequest);
+    const videoFrames = await this.decoders.acquireFrames(
+      videoRequests,
+      upcoming.filter(isVideoRequest),
+      capacity,
+    );
+    videoRequests.forEach((request, index) =>
+      frames.set(request.clipId, videoFrames[index]),
+    );
+    for (const request of visible) {
+      if (!isVideoRequest(request)) {
+        frames.set(request.clipId, await stills.acquireFrame(request));
+      }
+    }
+    for (const request of upcoming) {
+      if (!isVideoRequest(request)) {
+        stills.prefetchFrame(request);
+      }
+    }
+  }
+
+  /** Drops the requests whose media is missing; those clips draw a placeholder. */
+  private async locateRequests(
+    requests: SourceRequest[],
+  ): Promise<LocatedRequest[]> {
+    const located: LocatedRequest[] = [];
+    for (const request of requests) {
+      const path = await this.dependencies.mediaStore.findPath(
+        request.asset.hash,
+      );
+      if (path !== null) {
+        located.push({...request, path});
+      }
+    }
+    return located;
+  }
+
+  private copyFrame(frame: SourceFrame): SourceFrame {
+    const {resources} = this.dependencies;
+    const surface = resources.surfaces.leaseSurface(frame);
+    resources.runInScope(() => {
+      const paint = resources.createPaint();
+      paint.setShader(frame.shader);
+      surface.getCanvas().drawPaint(paint);
+    });
+    surface.flush();
+    const copy = createImageFrame(surface.makeImageSnapshot());
+    return {
+      ...frame,
+      shader: copy.shader,
+      release() {
+        copy.release();
+        resources.surfaces.returnSurface(surface);
+      },
+    };
+  }
+}
