@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {IconButton} from '@/components/ui/IconButton';
+import {getFrameSize} from '@/engine/film/frameSize';
+import {useDocument} from '@/hooks/editor/useEditorSession';
+import {SPACING} from '@/theme/metrics';
+
+export interface EditorHeaderProps {
+  onBack: () => void;
+  onExport: () => void;
+}
+
+export function EditorHeader({
+  onBack,
+  onExport,
+}: EditorHeaderProps): ReactElement {
+  const name = useDocument(state => state.project.name);
+  const fps = useDocument(state => state.project.fps);
+  const {width, height} = useDocument(state =>
+    getFrameSize(state.project.aspect),
+  );
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+      <View style={styles.titles}>
+        <AppText role="heading" variant="row" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={1}>{`${width}×${height} · ${fps} fps`}</AppText>
+      </View>
+      <Button isCompact label="Export" onPress={onExport} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
+  titles: {flex: 1},
+});

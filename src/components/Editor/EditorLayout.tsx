@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {SafeAreaView, useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useEditor} from '@/hooks/editor/useEditorSession';
+import {useAppTheme} from '@/hooks/useAppTheme';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {CanvasArea} from './Canvas/CanvasArea';
+import {EditorHeader, type EditorHeaderProps} from './EditorHeader';
+import {EditorTabs} from './EditorTabs';
+import {NoticeBar} from './NoticeBar';
+import {PanelSlot} from './PanelSlot';
+import {TextEntryBar} from './TextEntryBar';
+import {Timeline} from './Timeline/Timeline';
+import {Transport} from './Transport';
+
+/** The stage (header, canvas, transport) above the controls, or beside them in landscape. Nothing overlaps the canvas. */
+export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
+  const {colors} = useAppTheme();
+  const isLandscape = useIsLandscape();
+  const screenHeight = useSafeAreaFrame().height;
+  const activePanel = useEditor(state => state.activePanel);
+  const textEntry = useEditor(state => state.textEntry);
+  const minCanvasHeight = textEntry ? 0 : screenHeight / 3;
+
+  return (
+    <SafeAreaView style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, isLandscape && styles.row]}>
+        <View style={isLandscape ? styles.fill : styles.portraitStage}>
+          {!textEntry && <EditorHeader {...headerProps} />}
+          <CanvasArea minHeight={minCanvasHeight} />
+          {!textEntry && <Transport />}
+        </View>
+        <View
+          style={
+            isLandscape
+              ? [styles.landscapeControls, {borderColor: colors.border}]
+              : styles.portraitControls
+          }>
+          {textEntry && <TextEntryBar entry={textEntry} />}
+          <View style={[styles.tools, textEntry && styles.hidden]}>
+            {activePanel && <PanelSlot panelId={activePanel} />}
+            <Timeline isFolded={activePanel !== null} />
+            <NoticeBar />
+            <EditorTabs />
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  portraitStage: {flexGrow: 1},
+  portraitControls: {flexShrink: 1},
+  landscapeControls: {flex: 1.1, borderLeftWidth: 1},
+  tools: {flexGrow: 1, flexShrink: 1},
+  hidden: {display: 'none'},
+});

@@ -1,0 +1,31 @@
+import type {IconName} from '@/components/ui/Icon';
+import type {Asset, Clip} from '@/engine/film/model';
+import {findById} from '@/engine/film/queries';
+import {resolveTextProps} from '@/engine/text/textProps';
+
+const LANE_KIND_LABELS = new Map<string, {label: string; icon: IconName}>([
+  ['media', {label: 'Media', icon: 'film'}],
+  ['text', {label: 'Text', icon: 'type'}],
+  ['shape', {label: 'Shape', icon: 'square'}],
+  ['overlay', {label: 'Overlay', icon: 'sparkle'}],
+  ['adjustment', {label: 'Adjustment', icon: 'sliders'}],
+  ['camera', {label: '3D camera', icon: 'orbit'}],
+  ['sound', {label: 'Sound', icon: 'music'}],
+]);
+
+export function getLaneIcon(laneKind: string): IconName {
+  return LANE_KIND_LABELS.get(laneKind)?.icon ?? 'monitor';
+}
+
+export function getLaneLabel(laneKind: string): string {
+  return LANE_KIND_LABELS.get(laneKind)?.label ?? 'Desktop layer';
+}
+
+/** A clip's name on one line: its words, its file, or its kind. */
+export function describeClip(clip: Clip, assets: readonly Asset[]): string {
+  const name =
+    clip.kind === 'text'
+      ? resolveTextProps(clip.payload).text
+      : findById(assets, clip.assetId)?.name;
+  return name?.replace(/\s+/g, ' ').trim() || getLaneLabel(clip.kind);
+}

@@ -1,0 +1,40 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import {Icon, type IconName} from '@/components/ui/Icon';
+import {SPACING} from '@/theme/metrics';
+
+interface PanelPromptProps {
+  icon: IconName;
+  message: string;
+  /** The controls for the next step. */
+  children: ReactNode;
+}
+
+/** The state of a panel that has nothing to act on yet. */
+export function PanelPrompt({
+  icon,
+  message,
+  children,
+}: PanelPromptProps): ReactElement {
+  return (
+    <View style={styles.prompt}>
+      <Icon name={icon} size={28} color="muted" />
+      <AppText variant="subtitle" color="muted" style={styles.message}>
+        {message}
+      </AppText>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
+  message: {textAlign: 'center', paddingHorizontal: SPACING.xxl},
+  actions: {maxWidth: '100%'},
+});

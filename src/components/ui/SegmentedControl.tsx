@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppTheme} from '@/hooks/useAppTheme';
+import {RADIUS, SPACING} from '@/theme/metrics';
+import {AppText} from './AppText';
+import type {ChoiceProps} from './ChipRow';
+import {PressableView} from './PressableView';
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  choices,
+  selectedValue,
+  onSelect,
+}: ChoiceProps<Value>): ReactElement {
+  const {colors} = useAppTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, {backgroundColor: colors.raised}]}>
+      {choices.map(choice => {
+        const isSelected = choice.value === selectedValue;
+        return (
+          <PressableView
+            key={choice.value}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={choice.isDisabled}
+            onPress={() => onSelect(choice.value)}
+            style={styles.target}>
+            <View
+              style={[
+                styles.segment,
+                isSelected && {backgroundColor: colors.text},
+              ]}>
+              <AppText
+                variant="chip"
+                color={isSelected ? 'background' : 'text'}
+                numberOfLines={1}>
+                {choice.label}
+              </AppText>
+            </View>
+          </PressableView>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {flexDirection: 'row', borderRadius: RADIUS.control},
+  target: {flex: 1, padding: SPACING.xs},
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.inner,
+  },
+});

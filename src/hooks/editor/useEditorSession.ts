@@ -1,0 +1,33 @@
+import {createContext, useContext} from 'react';
+import type {SharedValue} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+import type {DocumentState} from '@/store/documentStore';
+import type {EditorSession} from '@/store/editorSession';
+import type {EditorState} from '@/store/editorStore';
+
+export interface EditorContextValue extends EditorSession {
+  /** Mirrors the player's frame for the UI thread. */
+  playheadFrame: SharedValue<number>;
+}
+
+export const EditorContext = createContext<EditorContextValue | null>(null);
+
+export function useEditorSession(): EditorContextValue {
+  const session = useContext(EditorContext);
+  if (!session) {
+    throw new Error('useEditorSession was called outside EditorContext');
+  }
+  return session;
+}
+
+export function useDocument<Value>(
+  selector: (state: DocumentState) => Value,
+): Value {
+  return useStore(useEditorSession().documentStore, selector);
+}
+
+export function useEditor<Value>(
+  selector: (state: EditorState) => Value,
+): Value {
+  return useStore(useEditorSession().editorStore, selector);
+}

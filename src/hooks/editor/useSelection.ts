@@ -1,0 +1,42 @@
+import type {Clip, Lane, Project} from '@/engine/film/model';
+import {findById, findClip, locateClip} from '@/engine/film/queries';
+import type {Selection} from '@/store/editorStore';
+import {useDocument, useEditor} from './useEditorSession';
+
+export function findSelectedClip(
+  project: Project,
+  selection: Selection | null,
+): Clip | undefined {
+  return selection?.type === 'clip'
+    ? findClip(project, selection.id)
+    : undefined;
+}
+
+/** The selected lane, or the lane of the selected clip or transition. */
+export function findSelectedLane(
+  project: Project,
+  selection: Selection | null,
+): Lane | undefined {
+  switch (selection?.type) {
+    case 'clip':
+      return locateClip(project, selection.id)?.lane;
+    case 'transition':
+      return project.lanes.find(lane =>
+        findById(lane.transitions, selection.id),
+      );
+    case 'lane':
+      return findById(project.lanes, selection.id);
+    default:
+      return undefined;
+  }
+}
+
+export function useSelectedClip(): Clip | undefined {
+  const selection = useEditor(state => state.selection);
+  return useDocument(state => findSelectedClip(state.project, selection));
+}
+
+export function useSelectedLane(): Lane | undefined {
+  const selection = useEditor(state => state.selection);
+  return useDocument(state => findSelectedLane(state.project, selection));
+}

@@ -1,0 +1,49 @@
+import {useEffect, type ReactElement} from 'react';
+import {EditorLayout} from '@/components/Editor/EditorLayout';
+import {Button} from '@/components/ui/Button';
+import {StatusView} from '@/components/ui/StatusView';
+import {EditorContext} from '@/hooks/editor/useEditorSession';
+import {useOpenedSession} from '@/hooks/editor/useOpenedSession';
+import {useStoredProject} from '@/hooks/useStoredProject';
+import type {ScreenProps} from '@/navigation/routes';
+import {toUserError} from '@/services/toUserError';
+
+export function EditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'Editor'>): ReactElement | null {
+  const {projectId} = route.params;
+  const {value: project, error} = useStoredProject(projectId);
+  const session = useOpenedSession(project);
+
+  // Queues the save ahead of the list's refresh.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        session?.autosaver.flushChanges(),
+      ),
+    [navigation, session],
+  );
+
+  async function handleExport(): Promise<void> {
+    if (await session?.autosaver.flushChanges()) {
+      navigation.navigate('Export', {projectId});
+    }
+  }
+
+  if (error) {
+    const {message, detail} = toUserError(error, "This film can't be opened.");
+    return (
+      <StatusView icon="alert-triangle" title={message} detail={detail}>
+        <Button label="Back to films" onPress={navigation.goBack} />
+      </StatusView>
+    );
+  }
+  return (
+    session && (
+      <EditorContext value={session}>
+        <EditorLayout onBack={navigation.goBack} onExport={handleExport} />
+      </EditorContext>
+    )
+  );
+}

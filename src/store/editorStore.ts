@@ -1,0 +1,75 @@
+import {createStore, type StoreApi} from 'zustand';
+import {toUserError} from '@/services/toUserError';
+
+export type TabId =
+  | 'add'
+  | 'text'
+  | 'transitions'
+  | 'overlays'
+  | 'adjust'
+  | 'mask'
+  | 'camera'
+  | 'animate';
+
+/** A tab's panel, or one that a clip action or the header opens. */
+export type PanelId = TabId | 'film' | 'crop' | 'shape' | 'volume' | 'speed';
+
+export interface Selection {
+  type: 'clip' | 'transition' | 'lane';
+  id: string;
+}
+
+export interface Notice {
+  tone: 'info' | 'error';
+  message: string;
+  detail?: string;
+  action?: {label: string; onPress: () => void};
+}
+
+/** A keyboard prompt. While it is open, the editor shows only the canvas and its field. */
+export interface TextEntry {
+  label: string;
+  initialText: string;
+  kind: 'paragraph' | 'line' | 'number';
+  /** Returns the reason that `text` is refused, or null. Refused text is never passed on. */
+  validateText?: (text: string) => string | null;
+  onChangeText?: (text: string) => void;
+  onSubmit?: (text: string) => void;
+}
+
+export interface EditorState {
+  /** After an undo it may name a record that the film no longer has. */
+  selection: Selection | null;
+  activePanel: PanelId | null;
+  notice: Notice | null;
+  textEntry: TextEntry | null;
+  setSelection(selection: Selection | null): void;
+  selectClip(clipId: string): void;
+  setActivePanel(panelId: PanelId | null): void;
+  setNotice(notice: Notice | null): void;
+  showError(error: unknown, fallbackMessage?: string): void;
+  setTextEntry(textEntry: TextEntry | null): void;
+}
+
+/** The editor's view state. None of it is saved or undoable. */
+export function createEditorStore(): StoreApi<EditorState> {
+  return createStore<EditorState>((set, get) => ({
+    selection: null,
+    activePanel: null,
+    notice: null,
+    textEntry: null,
+    setSelection: selection => set({selection}),
+    selectClip: id => set({selection: {type: 'clip', id}}),
+    setActivePanel: activePanel => set({activePanel}),
+    setNotice: notice => set({notice}),
+    showError(error, fallbackMessage) {
+      const {message, detail} = toUserError(error, fallbackMessage);
+      const {notice} = get();
+      // A refused drag reports the same error on every move.
+      if (notice?.message !== message || notice.detail !== detail) {
+        set({notice: {tone: 'error', message, detail}});
+      }
+    },
+    setTextEntry: textEntry => set({textEntry}),
+  }));
+}
