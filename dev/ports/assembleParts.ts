@@ -1,0 +1,106 @@
+import {
+  AudioSample,
+  AudioSampleSource,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+} from 'mediabunny';
+import {
+  BYTES_PER_PCM_FRAME,
+  CHANNEL_COUNT,
+  SAMPLE_RATE,
+} from '@/engine/sound/pcmFormat';
+import {withInput} from './mediaInput';
+import {openFile, openWritable} from './opfs';
+
+const AAC_BITRATE = 192_000;
+const PCM_BYTES_PER_SECOND = SAMPLE_RATE * BYTES_PER_PCM_FRAME;
+
+export async function createMp4Output(path: string): Promise<Output> {
+  return new Output({
+    format: new Mp4OutputFormat(),
+    target: new StreamTarget(await openWritable(path), {chunked: true}),
+  });
+}
+
+async function copyVideoPackets(
+  partPaths: string[],
+  source: EncodedVideoPacketSource,
+  signal: AbortSignal,
+): Promise<void> {
+  let offsetSeconds = 0;
+  for (const partPath of partPaths) {
+    await withInput(partPath, async input => {
+      const track = (await input.getPrimaryVideoTrack())!;
+      const decoderConfig = (await track.getDecoderConfig())!;
+      for await (const packet of new EncodedPacketSink(track).packets()) {
+        signal.throwIfAborted();
+        await source.add(
+          packet.clone({timestamp: packet.timestamp + offsetSeconds}),
+          {decoderConfig},
+        );
+      }
+      offsetSeconds += await track.computeDuration();
+    });
+  }
+  source.close();
+}
+
+async function createAacSource(): Promise<AudioSampleSource> {
+  const {registerAacEncoder} = await import('@mediabunny/aac-encoder');
+  registerAacEncoder();
+  return new AudioSampleSource({codec: 'aac', bitrate: AAC_BITRATE});
+}
+
+async function encodePcmFile(
+  pcmPath: string,
+  source: AudioSampleSource,
+  signal: AbortSignal,
+): Promise<void> {
+  const file = await openFile(pcmPath);
+  for (let offset = 0; offset < file.size; offset += PCM_BYTES_PER_SECOND) {
+    signal.throwIfAborted();
+    const sample = new AudioSample({
+      data: await file
+        .slice(offset, offset + PCM_BYTES_PER_SECOND)
+        .arrayBuffer(),
+      format: 's16',
+      numberOfChannels: CHANNEL_COUNT,
+      sampleRate: SAMPLE_RATE,
+      timestamp: offset / PCM_BYTES_PER_SECOND,
+    });
+    await source.add(sample).finally(() => sample.close());
+  }
+  source.close();
+}
+
+export async function assembleParts(
+  partPaths: string[],
+  pcmPath: string | null,
+  outputPath: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const codec = await withInput(partPaths[0], async input =>
+    (await input.getPrimaryVideoTrack())?.getCodec(),
+  );
+  const videoSource = new EncodedVideoPacketSource(codec!);
+  const audioSource = pcmPath === null ? null : await createAacSource();
+  const output = await createMp4Output(outputPath);
+  output.addVideoTrack(videoSource);
+  if (audioSource) {
+    output.addAudioTrack(audioSource);
+  }
+  try {
+    await output.start();
+    await Promise.all([
+      copyVideoPackets(partPaths, videoSource, signal),
+      audioSource && encodePcmFile(pcmPath!, audioSource, signal),
+    ]);
+    await output.finalize();
+  } catch (error) {
+    await output.cancel();
+    throw error;
+  }
+}
