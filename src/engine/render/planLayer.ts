@@ -21,6 +21,7 @@ export function planLayer(
     lane,
     asset: findAsset(project, clip.assetId),
     clipFrame,
+    fps: project.fps,
     // Rounded to 1 ns, so that the pieces of a split clip compute the identical value.
     contentTimeMs:
       Math.round(getContentTimeMs(clip, timeMs, project.fps) * 1e6) / 1e6,

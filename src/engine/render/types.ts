@@ -31,6 +31,8 @@ export interface PlannedLayer {
   /** Frames since the clip's start. It lies outside the clip during a transition. */
   clipFrame: number;
   contentTimeMs: number;
+  /** The film's frame rate. */
+  fps: number;
   opacity: number;
   /** From the layer's plane to the frame, both in project pixels from the centre. */
   matrix: Matrix3;
