@@ -1,6 +1,6 @@
 import {DEFAULT_CLIP_MS} from '@/engine/film/constants';
 import {createClip, createLane} from '@/engine/film/defaults';
-import type {Asset, Clip, Project} from '@/engine/film/model';
+import type {Asset, Clip, Lane, Project} from '@/engine/film/model';
 import type {TextProps} from '@/engine/film/payloads/text';
 import {roundToFrame, storedMsToFrames} from '@/engine/film/time';
 
@@ -31,10 +31,15 @@ export function insertClipOnNewLane(
   project: Project,
   clip: Clip,
   laneIndex = getDefaultLaneIndex(project),
+  laneFields: Partial<Lane> = {},
 ): Project {
   const id = deriveUnusedId(`${clip.id}-lane`, project.lanes);
   const lanes = project.lanes.slice();
-  lanes.splice(laneIndex, 0, createLane({id, kind: clip.kind, clips: [clip]}));
+  lanes.splice(
+    laneIndex,
+    0,
+    createLane({...laneFields, id, kind: clip.kind, clips: [clip]}),
+  );
   return {...project, lanes};
 }
 

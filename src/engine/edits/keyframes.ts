@@ -5,9 +5,12 @@ import {
 } from '@/engine/film/animation';
 import type {KeyframeProperty} from '@/engine/film/constants';
 import type {Clip, Keyframe} from '@/engine/film/model';
+import {clamp} from '@/utils/math';
 import {deriveUnusedId} from './insert';
 
 // Every `clipFrame` counts from the clip's start.
+
+const VALUE_EPSILON = 1e-6;
 
 /** The keyframe that rounds to `clipFrame`, so that off-grid keyframes are editable too. */
 export function findKeyframe(
@@ -79,4 +82,100 @@ export function setPropertyValue(
   return getTrack(clip, property).length > 0
     ? setKeyframe(clip, property, clipFrame, value)
     : setBaseValue(clip, property, value);
+}
+
+export type PropertyValues = Partial<Record<KeyframeProperty, number>>;
+
+/** Sets those of `values` that differ from the current ones, so that a gesture keys only what it changed. */
+export function setChangedValues(
+  clip: Clip,
+  clipFrame: number,
+  values: PropertyValues,
+): Clip {
+  return (Object.entries(values) as [KeyframeProperty, number][]).reduce(
+    (edited, [property, value]) =>
+      Math.abs(value - evaluateProperty(clip, property, clipFrame)) <
+      VALUE_EPSILON
+        ? edited
+        : setPropertyValue(edited, property, clipFrame, value),
+    clip,
+  );
+}
+
+/** The whole frames inside the clip that hold one of `keyframes`, each with its first keyframe. */
+export function indexKeyedFrames(
+  clip: Clip,
+  keyframes = clip.keyframes,
+): Map<number, Keyframe> {
+  const keyedFrames = new Map<number, Keyframe>();
+  for (const keyframe of keyframes) {
+    const frame = Math.round(keyframe.frame);
+    if (frame >= 0 && frame <= clip.frameCount && !keyedFrames.has(frame)) {
+      keyedFrames.set(frame, keyframe);
+    }
+  }
+  return keyedFrames;
+}
+
+/** Moves every keyframe at `fromFrame`. They stay inside the clip and between their neighbours. */
+export function moveKeyframes(
+  clip: Clip,
+  fromFrame: number,
+  toFrame: number,
+): Clip {
+  const moved = clip.keyframes.filter(
+    keyframe => Math.round(keyframe.frame) === fromFrame,
+  );
+  const siblingFrames = clip.keyframes
+    .filter(({property}) => moved.some(other => other.property === property))
+    .map(keyframe => Math.round(keyframe.frame));
+  const frame = clamp(
+    toFrame,
+    Math.max(-1, ...siblingFrames.filter(other => other < fromFrame)) + 1,
+    Math.min(
+      Math.floor(clip.frameCount) + 1,
+      ...siblingFrames.filter(other => other > fromFrame),
+    ) - 1,
+  );
+  return frame === fromFrame
+    ? clip
+    : moved.reduce((edited, {id}) => updateKeyframe(edited, id, {frame}), clip);
+}
+
+export interface Segment {
+  /** The keyframe that holds the segment's easing. */
+  left: Keyframe;
+  /** Undefined while the property has one keyframe. */
+  right: Keyframe | undefined;
+}
+
+/** The two consecutive keyframes around `clipFrame`; outside the track, its first or last two. */
+export function findSegment(
+  clip: Clip,
+  property: KeyframeProperty,
+  clipFrame: number,
+): Segment | undefined {
+  const track = getTrack(clip, property);
+  if (track.length === 0) {
+    return undefined;
+  }
+  const reachedCount = track.filter(
+    keyframe => Math.round(keyframe.frame - clipFrame) <= 0,
+  ).length;
+  const index = Math.max(0, Math.min(reachedCount, track.length - 1) - 1);
+  return {left: track[index], right: track[index + 1]};
+}
+
+export function setSegmentEasing(
+  clip: Clip,
+  properties: readonly KeyframeProperty[],
+  clipFrame: number,
+  {easing, curve}: Pick<Keyframe, 'easing' | 'curve'>,
+): Clip {
+  return properties.reduce((edited, property) => {
+    const left = findSegment(edited, property, clipFrame)?.left;
+    return !left || (left.easing === easing && left.curve === curve)
+      ? edited
+      : updateKeyframe(edited, left.id, {easing, curve});
+  }, clip);
 }

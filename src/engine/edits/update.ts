@@ -1,5 +1,5 @@
 import type {Clip, Lane, Project} from '@/engine/film/model';
-import {locateClip} from '@/engine/film/queries';
+import {locateClip, type ClipLocation} from '@/engine/film/queries';
 import {UserError} from '@/utils/UserError';
 
 export function replaceAtIndex<Item>(
@@ -33,17 +33,28 @@ export function updateLane(
     : {...project, lanes: replaceAtIndex(project.lanes, laneIndex, updated)};
 }
 
+/** Locates a clip that is about to change, and refuses when its lane is locked. */
+export function locateEditableClip(
+  project: Project,
+  clipId: string,
+): ClipLocation | undefined {
+  const location = locateClip(project, clipId);
+  if (location) {
+    assertUnlocked(location.lane);
+  }
+  return location;
+}
+
 /** Replaces a clip in place. `update` must keep the lane's clips in order. */
 export function updateClip(
   project: Project,
   clipId: string,
   update: (clip: Clip) => Clip,
 ): Project {
-  const location = locateClip(project, clipId);
+  const location = locateEditableClip(project, clipId);
   if (!location) {
     return project;
   }
-  assertUnlocked(location.lane);
   const updated = update(location.clip);
   if (updated === location.clip) {
     return project;

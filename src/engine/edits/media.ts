@@ -1,0 +1,130 @@
+import {evaluateProperty} from '@/engine/film/animation';
+import {getFrameSize} from '@/engine/film/frameSize';
+import type {Asset, Clip, Crop, Project} from '@/engine/film/model';
+import {findAsset} from '@/engine/film/queries';
+import {getEndFrame} from '@/engine/film/time';
+import type {Size} from '@/engine/geometry/rect';
+import {getMediaPlacement} from '@/engine/render/mediaPlacement';
+import {clamp, toRadians} from '@/utils/math';
+import {UserError} from '@/utils/UserError';
+import {findFootageSpan} from './clipSpan';
+import {registerAsset} from './insert';
+import {setChangedValues} from './keyframes';
+import {trimClip} from './trim';
+import {locateEditableClip, updateClip} from './update';
+
+/** The fraction of each dimension that a crop must leave. */
+export const MIN_CROPPED_FRACTION = 0.05;
+
+const OPPOSITE_SIDES = {
+  left: 'right',
+  right: 'left',
+  top: 'bottom',
+  bottom: 'top',
+} as const;
+
+/** Swaps the clip's file and keeps its effects. Footage too short for the trim restarts, and may shorten the clip. */
+export function replaceMedia(
+  project: Project,
+  clipId: string,
+  asset: Asset,
+): Project {
+  const original = locateEditableClip(project, clipId)?.clip;
+  if (!original) {
+    return project;
+  }
+  if (original.kind !== (asset.type === 'sound' ? 'sound' : 'media')) {
+    throw new UserError("This file can't replace this kind of clip.");
+  }
+  const {project: registered, assetId} = registerAsset(project, asset);
+  const getAvailableEnd = (clip: Clip): number =>
+    Math.min(
+      getEndFrame(clip),
+      findFootageSpan(registered, clip)?.endFrame ?? Infinity,
+    );
+  const swapped = {...original, assetId};
+  const replaced =
+    getAvailableEnd(swapped) < getEndFrame(swapped)
+      ? {...swapped, sourceInMs: 0}
+      : swapped;
+  return trimClip(
+    updateClip(registered, clipId, () => replaced),
+    clipId,
+    'end',
+    getAvailableEnd(replaced),
+  );
+}
+
+export type Framing = 'fit' | 'fill';
+
+/** The scale at which the centred clip, at its rotation, fits whole inside the frame or covers it. */
+export function getFramingScale(
+  project: Project,
+  clip: Clip,
+  clipFrame: number,
+  framing: Framing,
+): number {
+  const frame = getFrameSize(project.aspect);
+  const {bounds} = getMediaPlacement(
+    clip,
+    findAsset(project, clip.assetId),
+    frame,
+  );
+  const radians = toRadians(evaluateProperty(clip, 'rotation', clipFrame));
+  const cos = Math.abs(Math.cos(radians));
+  const sin = Math.abs(Math.sin(radians));
+  const getCoverRatio = (inner: Size, outer: Size): number =>
+    Math.max(
+      (inner.width * cos + inner.height * sin) / outer.width,
+      (inner.width * sin + inner.height * cos) / outer.height,
+    );
+  return framing === 'fill'
+    ? getCoverRatio(frame, bounds)
+    : 1 / getCoverRatio(bounds, frame);
+}
+
+export function setFraming(
+  project: Project,
+  clipId: string,
+  clipFrame: number,
+  framing: Framing,
+): Project {
+  return updateClip(project, clipId, clip =>
+    setChangedValues(clip, clipFrame, {
+      posX: 0,
+      posY: 0,
+      scale: getFramingScale(project, clip, clipFrame, framing),
+    }),
+  );
+}
+
+export function flipClip(
+  project: Project,
+  clipId: string,
+  axis: 'flipX' | 'flipY',
+): Project {
+  return updateClip(project, clipId, clip => ({...clip, [axis]: !clip[axis]}));
+}
+
+export function setCrop(
+  project: Project,
+  clipId: string,
+  insets: Partial<Crop>,
+): Project {
+  return updateClip(project, clipId, clip => {
+    const crop = {...clip.crop, ...insets};
+    for (const side of Object.keys(insets) as (keyof Crop)[]) {
+      const maxInset = 1 - MIN_CROPPED_FRACTION - crop[OPPOSITE_SIDES[side]];
+      crop[side] = clamp(crop[side], 0, Math.max(0, maxInset));
+    }
+    return {...clip, crop};
+  });
+}
+
+/** The largest centred crop of `source` that has the proportions of `shape`. */
+export function getCenteredCrop(source: Size, shape: Size): Crop {
+  const ratio = (shape.width * source.height) / (shape.height * source.width);
+  const insetX = (1 - Math.min(1, ratio)) / 2;
+  const insetY = (1 - Math.min(1, 1 / ratio)) / 2;
+  return {left: insetX, right: insetX, top: insetY, bottom: insetY};
+}
