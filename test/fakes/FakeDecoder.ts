@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createImageFrame} from '@/engine/render/shaders';
 import {PortError} from '@/services/ports/PortError';
+import {createCpuSurface} from '../helpers/skia';
 
 /** The content of a file that `FakeDecoder` plays as a video of one colour. */
 export function createFakeVideo({
@@ -49,7 +50,16 @@ export class FakeDecoder {
     if (!image) {
       throw new PortError('unsupportedMedia', 'It is not a picture.');
     }
-    return createImageFrame(image);
+    // Drawing it once premultiplies it, as the port requires.
+    const surface = createCpuSurface({
+      width: image.width(),
+      height: image.height(),
+    });
+    surface.getCanvas().drawImage(image, 0, 0);
+    const frame = createImageFrame(surface.makeImageSnapshot());
+    surface.dispose();
+    image.dispose();
+    return frame;
   }
 
   async openFrameSource(path) {

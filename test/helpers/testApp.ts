@@ -10,7 +10,7 @@ import {createMemoryKeyValue} from '../../dev/ports/memoryKeyValue';
 import {createNodeFiles, nodeArchive} from '../fakes/nodeFiles';
 import {getFixturePath} from './films';
 import {encodePng} from './pixels';
-import {loadSkia, readSurface} from './skia';
+import {createCpuSurface, loadSkia, readSurface} from './skia';
 
 const FONT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 const suiteDirectory = mkdtempSync(path.join(tmpdir(), 'kinoply-test-'));
@@ -45,7 +45,7 @@ export async function createTestApp({
     encoder: new FakeEncoder(),
     gpu: {
       skia,
-      createSurface: ({width, height}) => skia.Surface.Make(width, height),
+      createSurface: createCpuSurface,
     },
     fonts: {
       loadBundledFont: async name =>

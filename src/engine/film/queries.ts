@@ -71,3 +71,16 @@ export function findClipIndexAtOrBefore(lane: Lane, frame: number): number {
 export function countClips(project: Project): number {
   return project.lanes.reduce((count, lane) => count + lane.clips.length, 0);
 }
+
+/** For each lane, top first, the last clip that starts at or before `frame`, or else its first. */
+export function listNearestClips(
+  lanes: readonly Lane[],
+  frame: number,
+): Clip[] {
+  return lanes
+    .flatMap(
+      lane =>
+        lane.clips[Math.max(0, findClipIndexAtOrBefore(lane, frame))] ?? [],
+    )
+    .reverse();
+}

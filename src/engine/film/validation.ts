@@ -1,6 +1,7 @@
 import {exceedsLetterCount} from '@/engine/text/graphemes';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {LIMITS} from './constants';
+import {findMaskViolation} from './maskGraph';
 import type {Clip, Lane, Project, Transition} from './model';
 import {countClips, findById, findClipIndexAtOrBefore} from './queries';
 import {getEndFrame, getFilmDurationMs} from './time';
@@ -67,11 +68,18 @@ export function findViolation(project: Project): string | null {
   ) {
     return IMAGE_TOO_LARGE;
   }
+  if (
+    project.lanes
+      .filter(lane => lane.kind === 'camera')
+      .flatMap(lane => lane.clips).length > 1
+  ) {
+    return 'A film can have only one camera.';
+  }
   for (const lane of project.lanes) {
     const violation = findLaneViolation(lane);
     if (violation) {
       return violation;
     }
   }
-  return null;
+  return findMaskViolation(project);
 }

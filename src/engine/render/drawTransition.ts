@@ -1,29 +1,72 @@
-import type {SkCanvas} from '@shopify/react-native-skia';
+import type {SkCanvas, SkShader} from '@shopify/react-native-skia';
 import {drawLayer} from './drawLayer';
+import {
+  createShaderPaint,
+  fillWithShader,
+  toSkiaBlendMode,
+} from './effects/blend';
 import {createEffectShader, renderOffscreen} from './shaders';
+import {BlendMode} from './skiaEnums';
 import type {DrawContext, PlannedTransition} from './types';
 
-const CROSS_DISSOLVE_SKSL = `
+const MIX_SKSL = `
 uniform shader from;
 uniform shader to;
 uniform float progress;
 half4 main(float2 point) { return mix(from.eval(point), to.eval(point), progress); }`;
 
-/** Draws both clips offscreen and mixes them. `canvas` is in output pixels. */
+/** The transition's picture, in output pixels. Its inputs draw in normal blend. */
+function createTransitionShader(
+  item: PlannedTransition,
+  context: DrawContext,
+): SkShader {
+  const {resources, outputSize} = context;
+  const inputs = [item.from, item.to].map(layer =>
+    renderOffscreen(outputSize, resources, offscreen =>
+      drawLayer(offscreen, layer, context, BlendMode.SrcOver),
+    ),
+  );
+  return createEffectShader(MIX_SKSL, [item.progress], inputs, resources);
+}
+
+/** Draws a transition between two clips of one blend mode. `canvas` is in output pixels. */
 export function drawTransition(
   canvas: SkCanvas,
   item: PlannedTransition,
   context: DrawContext,
 ): void {
-  const {resources, outputSize} = context;
-  const inputs = [item.from, item.to].map(layer =>
-    renderOffscreen(outputSize, resources, offscreen =>
-      drawLayer(offscreen, layer, context),
+  const blendMode = toSkiaBlendMode(item.from.clip.blendMode);
+  canvas.drawPaint(
+    createShaderPaint(
+      createTransitionShader(item, context),
+      1,
+      blendMode,
+      context.resources,
     ),
   );
-  const paint = resources.createPaint();
-  paint.setShader(
-    createEffectShader(CROSS_DISSOLVE_SKSL, [item.progress], inputs, resources),
+}
+
+/** For clips of different blend modes: composites over `backdrop` in each mode, and mixes the two by progress. */
+export function drawMixedBlendTransition(
+  canvas: SkCanvas,
+  item: PlannedTransition,
+  backdrop: SkShader,
+  context: DrawContext,
+): void {
+  const {resources} = context;
+  const picture = createTransitionShader(item, context);
+  const composites = [item.from, item.to].map(({clip}) =>
+    resources.addToScope(
+      resources.skia.Shader.MakeBlend(
+        toSkiaBlendMode(clip.blendMode),
+        backdrop,
+        picture,
+      ),
+    ),
   );
-  canvas.drawRect({x: 0, y: 0, ...outputSize}, paint);
+  fillWithShader(
+    canvas,
+    createEffectShader(MIX_SKSL, [item.progress], composites, resources),
+    resources,
+  );
 }

@@ -45,3 +45,14 @@ export function getMediaPlacement(
     },
   };
 }
+
+/** The scale at which the centred picture just fills the frame. */
+export function getCoverScale(
+  clip: Clip,
+  asset: Asset | undefined,
+  frameSize: Size,
+): number {
+  return (
+    1 / getFitScale(frameSize, getMediaPlacement(clip, asset, frameSize).bounds)
+  );
+}

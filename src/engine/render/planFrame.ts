@@ -1,3 +1,4 @@
+import {applyCamera} from '@/engine/camera/applyCamera';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Lane, Project, Transition} from '@/engine/film/model';
 import {findClipIndexAtOrBefore} from '@/engine/film/queries';
@@ -6,7 +7,8 @@ import {clamp} from '@/utils/math';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {dropInvisibleItems} from './occlusion';
 import {planLayer} from './planLayer';
-import type {FramePlan, PlannedItem, PlannedLayer} from './types';
+import {applyMasks, isMaskSource} from './planMasks';
+import type {FramePlan, PlannedItem} from './types';
 
 const indexByLeftClipId = memoizeByIdentity(
   (transitions: readonly Transition[]) =>
@@ -42,36 +44,33 @@ function planLane(
   };
 }
 
-/** Everything active at `timeMs`, in drawing order, including what is covered or transparent. */
-export function planActiveItems(
-  project: Project,
-  timeMs: number,
-): PlannedItem[] {
+/** What is active at `timeMs` on each visible lane, in lane order and before the camera. */
+export function planFlatItems(project: Project, timeMs: number): PlannedItem[] {
   const items: PlannedItem[] = [];
   for (const lane of project.lanes) {
-    const item =
-      lane.hidden || lane.kind === 'sound'
-        ? null
-        : planLane(project, lane, timeMs);
-    if (item) {
+    const item = lane.kind === 'sound' ? null : planLane(project, lane, timeMs);
+    if (item && (!lane.hidden || isMaskSource(project, item))) {
       items.push(item);
     }
   }
   return items;
 }
 
-/** Decides what the frame at `timeMs` shows. */
-export function planFrame(project: Project, timeMs: number): FramePlan {
-  const items = dropInvisibleItems(
-    planActiveItems(project, timeMs),
-    getFrameSize(project.aspect),
-  );
-  return {project, items};
+/** Everything active at `timeMs`, in drawing order, including mask sources and what is covered or transparent. */
+export function planActiveItems(
+  project: Project,
+  timeMs: number,
+): PlannedItem[] {
+  return applyCamera(project, planFlatItems(project, timeMs));
 }
 
-/** The layers of `items`, with both inputs of each transition. */
-export function listLayers(items: readonly PlannedItem[]): PlannedLayer[] {
-  return items.flatMap(item =>
-    item.type === 'layer' ? item : [item.from, item.to],
-  );
+/** Decides what the frame at `timeMs` shows. */
+export function planFrame(project: Project, timeMs: number): FramePlan {
+  const items = applyMasks(project, planActiveItems(project, timeMs));
+  return {
+    project,
+    items: dropInvisibleItems(items, getFrameSize(project.aspect)),
+  };
 }
+
+export {listLayers} from './plannedItems';

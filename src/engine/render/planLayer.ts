@@ -34,5 +34,7 @@ export function planLayer(
       evaluateProperty(clip, 'rotation', clipFrame),
     ),
     projection: null,
+    blur: clip.blur,
+    mask: null,
   };
 }

@@ -3,7 +3,7 @@ import type {Matrix3} from '@/engine/geometry/matrix3';
 import type {Size} from '@/engine/geometry/rect';
 import type {RenderResources} from './RenderResources';
 import {FilterMode, MipmapMode, TileMode} from './skiaEnums';
-import type {SourceFrame} from './types';
+import type {Disposable, SourceFrame} from './types';
 
 const TRANSPARENT = new Float32Array(4);
 
@@ -62,25 +62,44 @@ export function createEffectShader(
   );
 }
 
-/** One offscreen pass: runs `draw` on a cleared scratch surface and returns the result as a scoped shader. */
-export function renderOffscreen(
+export interface OffscreenCapture extends Disposable {
+  shader: SkShader;
+}
+
+/** One offscreen pass: runs `draw` on a cleared scratch surface. The caller disposes the result. */
+export function captureOffscreen(
   size: Size,
   resources: RenderResources,
   draw: (canvas: SkCanvas) => void,
-): SkShader {
+): OffscreenCapture {
   const surface = resources.surfaces.leaseSurface(size);
-  // Scopes unwind in reverse, so the snapshot is gone before the surface is reused. That avoids a copy.
-  resources.addToScope({
-    dispose: () => resources.surfaces.returnSurface(surface),
-  });
   const canvas = surface.getCanvas();
   const saveCount = canvas.save();
   try {
     canvas.clear(TRANSPARENT);
     resources.runInScope(() => draw(canvas));
+  } catch (error) {
+    resources.surfaces.returnSurface(surface);
+    throw error;
   } finally {
     canvas.restoreToCount(saveCount);
   }
-  const image = resources.addToScope(surface.makeImageSnapshot());
-  return resources.addToScope(createImageShader(image));
+  const snapshot = createImageFrame(surface.makeImageSnapshot());
+  return {
+    shader: snapshot.shader,
+    dispose() {
+      // Drawing on a surface that has a live snapshot would copy it.
+      snapshot.release();
+      resources.surfaces.returnSurface(surface);
+    },
+  };
+}
+
+/** As `captureOffscreen`, with a result that lives until the end of the scope. */
+export function renderOffscreen(
+  size: Size,
+  resources: RenderResources,
+  draw: (canvas: SkCanvas) => void,
+): SkShader {
+  return resources.addToScope(captureOffscreen(size, resources, draw)).shader;
 }

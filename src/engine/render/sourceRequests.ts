@@ -9,8 +9,10 @@ import {
   getSourceOutMs,
   msToFrames,
 } from '@/engine/film/time';
+import {NEAR_PLANE_W} from '@/engine/geometry/projectBounds';
 import {getMediaPlacement} from './mediaPlacement';
-import {listLayers, planFrame} from './planFrame';
+import {planFrame} from './planFrame';
+import {listDrawnLayers} from './plannedItems';
 import type {FramePlan, PlannedLayer} from './types';
 
 /** The largest texture side that every supported GPU accepts. */
@@ -47,10 +49,10 @@ function getSourceUs(
 
 /**
  * Halves the source for as long as it still covers the clip at its largest scale.
- * The result is constant over a clip, so an animation never reopens a decoder.
+ * Only a camera move can change the result within a clip, and reopen its decoder.
  */
 function getMaxSide(
-  {clip}: PlannedLayer,
+  {clip, matrix}: PlannedLayer,
   asset: Asset,
   project: Project,
   outputScale: number,
@@ -66,7 +68,10 @@ function getMaxSide(
     getFrameSize(project.aspect),
   );
   const shownSide =
-    Math.max(sourceBounds.width, sourceBounds.height) * peakScale * outputScale;
+    (Math.max(sourceBounds.width, sourceBounds.height) *
+      peakScale *
+      outputScale) /
+    Math.max(matrix[8], NEAR_PLANE_W);
   let side = Math.max(asset.width, asset.height) || MAX_DECODED_SIDE;
   while (side / 2 >= Math.max(Math.round(shownSide), MIN_DECODED_SIDE)) {
     side /= 2;
@@ -80,7 +85,7 @@ export function listSourceRequests(
   outputScale: number,
 ): SourceRequest[] {
   const requests: SourceRequest[] = [];
-  for (const layer of listLayers(items)) {
+  for (const layer of listDrawnLayers(items)) {
     const {clip, asset} = layer;
     if (
       clip.kind === 'media' &&

@@ -1,5 +1,12 @@
 import type {SkCanvas, SkShader, Skia} from '@shopify/react-native-skia';
-import type {Asset, Clip, Lane, Project, Transition} from '@/engine/film/model';
+import type {
+  Asset,
+  Clip,
+  Lane,
+  Mask,
+  Project,
+  Transition,
+} from '@/engine/film/model';
 import type {Matrix3} from '@/engine/geometry/matrix3';
 import type {Matrix4} from '@/engine/geometry/matrix4';
 import type {Rect, Size} from '@/engine/geometry/rect';
@@ -38,6 +45,15 @@ export interface PlannedLayer {
   matrix: Matrix3;
   /** From the layer's 3D space to the frame when the camera sees it; null when it is flat. */
   projection: Matrix4 | null;
+  /** The clip's blur combined with the depth of field, in project pixels. */
+  blur: number;
+  mask: PlannedMask | null;
+}
+
+export interface PlannedMask {
+  settings: Mask;
+  /** Null outside the source's span, where the mask is empty. */
+  source: PlannedLayer | null;
 }
 
 export interface PlannedTransition {
@@ -65,6 +81,8 @@ export interface MeasureContext {
 
 export interface DrawContext extends MeasureContext {
   outputSize: Size;
+  /** The whole output, from the origin. */
+  outputBounds: Rect;
   /** Output pixels per project pixel. */
   outputScale: number;
   /** From project pixels (origin at the centre) to output pixels (origin at the top left). */

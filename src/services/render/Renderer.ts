@@ -2,7 +2,8 @@ import type {SkSurface} from '@shopify/react-native-skia';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Project} from '@/engine/film/model';
 import {drawFrame} from '@/engine/render/drawFrame';
-import {listLayers, planFrame} from '@/engine/render/planFrame';
+import {planFrame} from '@/engine/render/planFrame';
+import {listDrawnLayers} from '@/engine/render/plannedItems';
 import type {RenderResources} from '@/engine/render/RenderResources';
 import {createImageFrame} from '@/engine/render/shaders';
 import {
@@ -75,7 +76,7 @@ export class Renderer {
         (scale >= OUTPUT_SCALE_4K ? DECODER_CAPACITY_4K : DECODER_CAPACITY);
 
       const plan = planFrame(project, timeMs);
-      await fonts.loadFontsFor(listLayers(plan.items));
+      await fonts.loadFontsFor(listDrawnLayers(plan.items));
       const requests = listSourceRequests(plan, scale);
       const upcoming = options.looksAhead
         ? listUpcomingRequests(project, timeMs, scale)

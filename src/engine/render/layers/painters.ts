@@ -1,10 +1,12 @@
 import type {LayerPainter} from '@/engine/render/types';
 import {mediaPainter} from './mediaPainter';
+import {shapePainter} from './shapePainter';
 import {textPainter} from './textPainter';
 
 const PAINTERS = new Map<string, LayerPainter>([
   ['media', mediaPainter],
   ['text', textPainter],
+  ['shape', shapePainter],
 ]);
 
 /** Returns undefined for a lane kind that has no picture of its own. */

@@ -1,0 +1,142 @@
+import type {SkCanvas, SkShader} from '@shopify/react-native-skia';
+import {
+  invertMatrix3,
+  multiplyMatrix3,
+  type Matrix3,
+} from '@/engine/geometry/matrix3';
+import {projectBounds} from '@/engine/geometry/projectBounds';
+import {outsetRect, type Rect} from '@/engine/geometry/rect';
+import {createShaderPaint, fillWithShader} from './effects/blend';
+import {getBlurRadius, getBlurSigma, renderBlurred} from './effects/blur';
+import {applyGrade, isNeutralGrade} from './effects/grade';
+import {alignBounds, type Region} from './effects/region';
+import {BlendMode} from './skiaEnums';
+import type {DrawContext, LayerPainter, PlannedLayer} from './types';
+
+// The first stages of a layer: source, grade, transform and blur.
+
+/** Keeps an anti-aliased edge, and a transparent border after downsampling, inside the region. */
+const REGION_MARGIN_PX = 2;
+
+export interface ContentStyle {
+  opacity: number;
+  blendMode: BlendMode;
+  /** Wraps the graded shader of a `ShaderPainter`, in the layer's plane. */
+  wrapShader?: (shader: SkShader) => SkShader;
+}
+
+const PLAIN_STYLE: ContentStyle = {opacity: 1, blendMode: BlendMode.SrcOver};
+
+/** From the layer's plane to output pixels. */
+export function getOutputMatrix(
+  layer: PlannedLayer,
+  context: DrawContext,
+): Matrix3 {
+  return multiplyMatrix3(context.outputMatrix, layer.matrix);
+}
+
+function getInkBounds(
+  layer: PlannedLayer,
+  painter: LayerPainter,
+  context: DrawContext,
+): Rect {
+  return (
+    painter.getInkBounds?.(layer, context) ??
+    painter.getContentBounds(layer, context)
+  );
+}
+
+/** The output pixels that the layer may touch under a blur of `sigma`; null when there are none. */
+export function getRegionBounds(
+  layer: PlannedLayer,
+  painter: LayerPainter,
+  sigma: number,
+  context: DrawContext,
+): Rect | null {
+  const bounds = projectBounds(
+    getInkBounds(layer, painter, context),
+    getOutputMatrix(layer, context),
+  );
+  const radius = getBlurRadius(sigma);
+  // A picture's region ends with the frame, where the blur repeats its pixels, so a full-frame clip
+  // keeps solid edges. Text and shapes also blur in from just outside the frame.
+  const overscan =
+    'createShader' in painter
+      ? 0
+      : Math.min(radius, context.outputBounds.width >> 2);
+  return (
+    bounds &&
+    alignBounds(
+      outsetRect(bounds, radius + REGION_MARGIN_PX),
+      outsetRect(context.outputBounds, overscan),
+    )
+  );
+}
+
+/** Draws with no offscreen pass. A `CanvasPainter` takes only the opacity, and is not graded. */
+export function drawContent(
+  canvas: SkCanvas,
+  layer: PlannedLayer,
+  painter: LayerPainter,
+  style: ContentStyle,
+  context: DrawContext,
+): void {
+  const {resources} = context;
+  canvas.save();
+  canvas.concat(getOutputMatrix(layer, context));
+  if ('createShader' in painter) {
+    const graded = applyGrade(
+      painter.createShader(layer, context),
+      layer.clip.grade,
+      painter.getContentBounds(layer, context),
+      resources,
+    );
+    const paint = createShaderPaint(
+      style.wrapShader?.(graded) ?? graded,
+      style.opacity,
+      style.blendMode,
+      resources,
+    );
+    canvas.drawRect(getInkBounds(layer, painter, context), paint);
+  } else {
+    painter.drawContent(canvas, layer, style.opacity, context);
+  }
+  canvas.restore();
+}
+
+/** Renders the graded and blurred layer offscreen, over its own bounds only. */
+export function renderContent(
+  layer: PlannedLayer,
+  painter: LayerPainter,
+  context: DrawContext,
+): Region | null {
+  const {resources} = context;
+  const sigma = getBlurSigma(layer.blur, context.outputScale);
+  const bounds = getRegionBounds(layer, painter, sigma, context);
+  const toLayerPlane = invertMatrix3(getOutputMatrix(layer, context));
+  if (!bounds || !toLayerPlane) {
+    return null;
+  }
+  const drawPlain = (canvas: SkCanvas): void =>
+    drawContent(canvas, layer, painter, PLAIN_STYLE, context);
+  if ('createShader' in painter || isNeutralGrade(layer.clip.grade)) {
+    return {bounds, shader: renderBlurred(bounds, sigma, resources, drawPlain)};
+  }
+  const ungraded = renderBlurred(bounds, 0, resources, drawPlain);
+  const graded = applyGrade(
+    ungraded,
+    layer.clip.grade,
+    painter.getContentBounds(layer, context),
+    resources,
+    toLayerPlane,
+  );
+  const drawGraded = (canvas: SkCanvas): void =>
+    fillWithShader(canvas, graded, resources);
+  return {
+    bounds,
+    shader:
+      sigma === 0
+        ? graded
+        : renderBlurred(bounds, sigma, resources, drawGraded),
+  };
+}
