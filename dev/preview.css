@@ -16,6 +16,10 @@ body {
 #app :is(input, textarea) {
   outline: none;
 }
+/* Dragging a slider must not scroll the panel or swipe the page back. */
+#app [role='slider'] {
+  touch-action: none;
+}
 #tools {
   display: none;
 }

@@ -1,4 +1,5 @@
 import {transformAsync} from '@babel/core';
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {defineConfig, type Plugin} from 'vite';
 
@@ -37,6 +38,27 @@ function transformWorklets(): Plugin {
   };
 }
 
+/** The colour picker `require`s a picture and expects its URI, where Vite would give a module. */
+function inlineLibraryImages(): Plugin {
+  return {
+    name: 'library-images',
+    transform: {
+      filter: {id: /reanimated-color-picker/, code: '.png'},
+      handler: (code, id) =>
+        code.replace(
+          /require\(['"](\.[^'"]+\.png)['"]\)/g,
+          (_call, imagePath) => {
+            const base64 = readFileSync(
+              path.resolve(path.dirname(id), imagePath),
+              'base64',
+            );
+            return JSON.stringify(`data:image/png;base64,${base64}`);
+          },
+        ),
+    },
+  };
+}
+
 export default defineConfig(({mode}) => {
   const define = {
     global: 'globalThis',
@@ -46,7 +68,7 @@ export default defineConfig(({mode}) => {
     root: DEV_DIRECTORY,
     publicDir: path.join(ROOT_DIRECTORY, 'assets'),
     cacheDir: path.join(ROOT_DIRECTORY, '.cache/vite'),
-    plugins: [transformWorklets()],
+    plugins: [transformWorklets(), inlineLibraryImages()],
     oxc: {jsx: {runtime: 'automatic'}},
     define,
     resolve: {
@@ -57,7 +79,11 @@ export default defineConfig(({mode}) => {
       ],
     },
     optimizeDeps: {
-      rolldownOptions: {resolve: {extensions: EXTENSIONS}, transform: {define}},
+      rolldownOptions: {
+        resolve: {extensions: EXTENSIONS},
+        transform: {define},
+        plugins: [inlineLibraryImages()],
+      },
     },
     server: {host: '127.0.0.1'},
     build: {

@@ -1,7 +1,9 @@
 import type {IconName} from '@/components/ui/Icon';
 import type {Asset, Clip} from '@/engine/film/model';
 import {findById} from '@/engine/film/queries';
+import {resolveShapeProps} from '@/engine/shapes/shapeProps';
 import {resolveTextProps} from '@/engine/text/textProps';
+import {SHAPE_CHOICES} from './shapeChoices';
 
 const LANE_KIND_LABELS = new Map<string, {label: string; icon: IconName}>([
   ['media', {label: 'Media', icon: 'film'}],
@@ -21,11 +23,24 @@ export function getLaneLabel(laneKind: string): string {
   return LANE_KIND_LABELS.get(laneKind)?.label ?? 'Desktop layer';
 }
 
+function findClipName(
+  clip: Clip,
+  assets: readonly Asset[],
+): string | undefined {
+  switch (clip.kind) {
+    case 'text':
+      return resolveTextProps(clip.payload).text;
+    case 'shape':
+      return SHAPE_CHOICES.find(
+        choice => choice.value === resolveShapeProps(clip.payload).shape,
+      )?.label;
+    default:
+      return findById(assets, clip.assetId)?.name;
+  }
+}
+
 /** A clip's name on one line: its words, its file, or its kind. */
 export function describeClip(clip: Clip, assets: readonly Asset[]): string {
-  const name =
-    clip.kind === 'text'
-      ? resolveTextProps(clip.payload).text
-      : findById(assets, clip.assetId)?.name;
+  const name = findClipName(clip, assets);
   return name?.replace(/\s+/g, ' ').trim() || getLaneLabel(clip.kind);
 }

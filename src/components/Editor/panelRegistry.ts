@@ -2,17 +2,28 @@ import type {ComponentType} from 'react';
 import type {IconName} from '@/components/ui/Icon';
 import type {PanelId, TabId} from '@/store/editorStore';
 import {AddPanel} from './panels/Add/AddPanel';
+import {AdjustPanel} from './panels/Adjust/AdjustPanel';
 import {AnimatePanel} from './panels/Animate/AnimatePanel';
+import {CameraPanel} from './panels/Camera/CameraPanel';
+import {MaskPanel} from './panels/Mask/MaskPanel';
+import {ShapePanel} from './panels/Shape/ShapePanel';
 import {TextPanel} from './panels/Text/TextPanel';
 
 export const TABS: readonly {id: TabId; label: string; icon: IconName}[] = [
   {id: 'add', label: 'Add', icon: 'plus'},
   {id: 'text', label: 'Text', icon: 'type'},
+  {id: 'adjust', label: 'Adjust', icon: 'sliders'},
+  {id: 'mask', label: 'Mask', icon: 'mask'},
+  {id: 'camera', label: 'Camera', icon: 'orbit'},
   {id: 'animate', label: 'Animate', icon: 'diamond'},
 ];
 
 export const PANELS: Partial<Record<PanelId, ComponentType>> = {
   add: AddPanel,
   text: TextPanel,
+  adjust: AdjustPanel,
+  mask: MaskPanel,
+  camera: CameraPanel,
   animate: AnimatePanel,
+  shape: ShapePanel,
 };

@@ -1,11 +1,11 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {describeClip, getLaneIcon} from '@/components/Editor/clipLabels';
 import {Button} from '@/components/ui/Button';
 import {Chip} from '@/components/ui/Chip';
 import {ScrollRow} from '@/components/ui/ChipRow';
 import type {IconName} from '@/components/ui/Icon';
 import type {Clip} from '@/engine/film/model';
-import {findClipIndexAtOrBefore} from '@/engine/film/queries';
+import {listNearestClips} from '@/engine/film/queries';
 import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
 import {useSettledFrame} from '@/hooks/editor/useSettledFrame';
 import {PanelPrompt} from './PanelPrompt';
@@ -14,6 +14,8 @@ interface SelectLayerPromptProps {
   icon: IconName;
   message: string;
   laneKinds: readonly Clip['kind'][];
+  /** A further chip, shown before the layers. */
+  children?: ReactNode;
 }
 
 /** Asks for a selection, and offers the clip nearest the playhead on each suitable lane. */
@@ -21,15 +23,16 @@ export function SelectLayerPrompt({
   icon,
   message,
   laneKinds,
+  children,
 }: SelectLayerPromptProps): ReactElement {
   const {selectClip, setActivePanel} =
     useEditorSession().editorStore.getState();
   const project = useDocument(state => state.project);
   const frame = useSettledFrame();
-  const clips = project.lanes
-    .filter(lane => laneKinds.includes(lane.kind) && lane.clips.length > 0)
-    .map(lane => lane.clips[Math.max(0, findClipIndexAtOrBefore(lane, frame))])
-    .reverse();
+  const clips = listNearestClips(
+    project.lanes.filter(lane => laneKinds.includes(lane.kind)),
+    frame,
+  );
 
   return (
     <PanelPrompt icon={icon} message={message}>
@@ -43,6 +46,7 @@ export function SelectLayerPrompt({
         />
       ) : (
         <ScrollRow>
+          {children}
           {clips.map(clip => (
             <Chip
               key={clip.id}

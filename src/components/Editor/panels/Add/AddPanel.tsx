@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {PanelPrompt} from '@/components/Editor/panels/PanelPrompt';
+import {SHAPE_CHOICES} from '@/components/Editor/shapeChoices';
+import {useLayerInsertion} from '@/hooks/editor/useLayerInsertion';
 import {useMediaImport} from '@/hooks/editor/useMediaImport';
 import {useTextEditing} from '@/hooks/editor/useTextEditing';
 import {SPACING} from '@/theme/metrics';
@@ -10,6 +12,7 @@ import {AddTile} from './AddTile';
 export function AddPanel(): ReactElement {
   const {isImporting, importAtPlayhead} = useMediaImport();
   const {addPlainText} = useTextEditing();
+  const {addShape, addAdjustment, addCamera} = useLayerInsertion();
   if (isImporting) {
     return (
       <PanelPrompt icon="download" message="Importing…">
@@ -30,6 +33,16 @@ export function AddPanel(): ReactElement {
         onPress={() => importAtPlayhead('files')}
       />
       <AddTile icon="type" label="Text" onPress={addPlainText} />
+      <AddTile icon="sliders" label="Adjustment" onPress={addAdjustment} />
+      <AddTile icon="orbit" label="3D camera" onPress={() => addCamera()} />
+      {SHAPE_CHOICES.map(({value, label, icon}) => (
+        <AddTile
+          key={value}
+          icon={icon}
+          label={label}
+          onPress={() => addShape(value)}
+        />
+      ))}
     </ScrollView>
   );
 }
