@@ -2,6 +2,7 @@ import type {Project} from '@/engine/film/model';
 import {RenderResources} from '@/engine/render/RenderResources';
 import type {Exporter} from './export/Exporter';
 import {ExportService} from './export/ExportService';
+import {FilmstripService} from './FilmstripService';
 import {ImportService} from './ImportService';
 import {FileMediaStore, type MediaStore} from './MediaStore';
 import {PackageService} from './packages/PackageService';
@@ -23,6 +24,7 @@ export interface Services {
   importer: ImportService;
   packages: PackageService;
   thumbnails: ThumbnailService;
+  filmstrips: FilmstripService;
   fonts: FontService;
   renderResources: RenderResources;
   createRenderer(): Renderer;
@@ -55,6 +57,7 @@ export function createServices(ports: Ports): Services {
       createRenderer(),
       resources.surfaces,
     ),
+    filmstrips: new FilmstripService(createRenderer(), resources.surfaces),
     fonts,
     renderResources: resources,
     createRenderer,

@@ -26,6 +26,10 @@ export interface DocumentState {
   redo(): void;
 }
 
+export function getShownProject({draft, project}: DocumentState): Project {
+  return draft ?? project;
+}
+
 /** The open film and its undo history. */
 export function createDocumentStore(
   initialProject: Project,

@@ -3,7 +3,11 @@ import type {Project} from '@/engine/film/model';
 import {Autosaver} from '@/services/Autosaver';
 import type {Services} from '@/services/createServices';
 import type {Player} from '@/services/player/Player';
-import {createDocumentStore, type DocumentState} from './documentStore';
+import {
+  createDocumentStore,
+  getShownProject,
+  type DocumentState,
+} from './documentStore';
 import {createEditorStore, type EditorState} from './editorStore';
 
 /** Everything that lives for as long as one film is open. */
@@ -20,7 +24,7 @@ export function openEditorSession(
   project: Project,
 ): EditorSession {
   const editorStore = createEditorStore();
-  const {showError} = editorStore.getState();
+  const {showError, withdrawOffer} = editorStore.getState();
   const documentStore = createDocumentStore(
     project,
     services.ports.keyValue,
@@ -34,14 +38,17 @@ export function openEditorSession(
   );
 
   documentStore.subscribe((state, previous) => {
-    const shownProject = state.draft ?? state.project;
-    if (shownProject !== (previous.draft ?? previous.project)) {
+    const shownProject = getShownProject(state);
+    if (shownProject !== getShownProject(previous)) {
       player.setProject(shownProject);
     }
     if (state.project !== previous.project) {
       autosaver.scheduleSave(state.project);
+      withdrawOffer();
     }
   });
+  // Filmstrips would take decoders and frame time from playback.
+  player.subscribe(() => services.filmstrips.setPaused(player.isPlaying()));
 
   const unsubscribeFromAppState = services.ports.appState.subscribe(
     isActive => {

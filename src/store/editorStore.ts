@@ -11,8 +11,16 @@ export type TabId =
   | 'camera'
   | 'animate';
 
-/** A tab's panel, or one that a clip action or the header opens. */
-export type PanelId = TabId | 'film' | 'crop' | 'shape' | 'volume' | 'speed';
+/** A tab's panel, or one that the action bar opens. */
+export type PanelId =
+  | TabId
+  | 'ratio'
+  | 'background'
+  | 'crop'
+  | 'replace'
+  | 'shape'
+  | 'volume'
+  | 'speed';
 
 export interface Selection {
   type: 'clip' | 'transition' | 'lane';
@@ -43,12 +51,18 @@ export interface EditorState {
   activePanel: PanelId | null;
   notice: Notice | null;
   textEntry: TextEntry | null;
+  isFullScreen: boolean;
+  showsSafeZones: boolean;
   setSelection(selection: Selection | null): void;
   selectClip(clipId: string): void;
   setActivePanel(panelId: PanelId | null): void;
   setNotice(notice: Notice | null): void;
   showError(error: unknown, fallbackMessage?: string): void;
+  /** Dismisses a notice that offers a next step, once the user has taken another. */
+  withdrawOffer(): void;
   setTextEntry(textEntry: TextEntry | null): void;
+  setFullScreen(isFullScreen: boolean): void;
+  setShowsSafeZones(showsSafeZones: boolean): void;
 }
 
 /** The editor's view state. None of it is saved or undoable. */
@@ -58,9 +72,14 @@ export function createEditorStore(): StoreApi<EditorState> {
     activePanel: null,
     notice: null,
     textEntry: null,
+    isFullScreen: false,
+    showsSafeZones: false,
     setSelection: selection => set({selection}),
     selectClip: id => set({selection: {type: 'clip', id}}),
-    setActivePanel: activePanel => set({activePanel}),
+    setActivePanel(activePanel) {
+      get().withdrawOffer();
+      set({activePanel});
+    },
     setNotice: notice => set({notice}),
     showError(error, fallbackMessage) {
       const {message, detail} = toUserError(error, fallbackMessage);
@@ -70,6 +89,14 @@ export function createEditorStore(): StoreApi<EditorState> {
         set({notice: {tone: 'error', message, detail}});
       }
     },
+    withdrawOffer() {
+      const {notice} = get();
+      if (notice?.tone === 'info' && notice.action) {
+        set({notice: null});
+      }
+    },
     setTextEntry: textEntry => set({textEntry}),
+    setFullScreen: isFullScreen => set({isFullScreen}),
+    setShowsSafeZones: showsSafeZones => set({showsSafeZones}),
   }));
 }

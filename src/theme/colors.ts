@@ -39,6 +39,8 @@ const LIGHT = {
   /** A badge, and its content, on top of a film's picture. */
   badge: '#00000099',
   onBadge: '#FFFFFF',
+  /** Under a line on the canvas, so that it shows on any picture. */
+  lineShadow: '#00000040',
 };
 
 export type Palette = typeof LIGHT;

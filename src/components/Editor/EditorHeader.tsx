@@ -4,7 +4,7 @@ import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import {getFrameSize} from '@/engine/film/frameSize';
-import {useDocument} from '@/hooks/editor/useEditorSession';
+import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
 import {SPACING} from '@/theme/metrics';
 
 export interface EditorHeaderProps {
@@ -16,11 +16,18 @@ export function EditorHeader({
   onBack,
   onExport,
 }: EditorHeaderProps): ReactElement {
+  const {editorStore, player} = useEditorSession();
   const name = useDocument(state => state.project.name);
   const fps = useDocument(state => state.project.fps);
   const {width, height} = useDocument(state =>
     getFrameSize(state.project.aspect),
   );
+
+  function handleFullScreen(): void {
+    editorStore.getState().setFullScreen(true);
+    player.play();
+  }
+
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={onBack} />
@@ -33,6 +40,11 @@ export function EditorHeader({
           color="muted"
           numberOfLines={1}>{`${width}×${height} · ${fps} fps`}</AppText>
       </View>
+      <IconButton
+        icon="maximize"
+        label="Full screen"
+        onPress={handleFullScreen}
+      />
       <Button isCompact label="Export" onPress={onExport} />
     </View>
   );

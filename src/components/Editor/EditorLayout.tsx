@@ -4,14 +4,19 @@ import {SafeAreaView, useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useEditor} from '@/hooks/editor/useEditorSession';
 import {useAppTheme} from '@/hooks/useAppTheme';
 import {useIsLandscape} from '@/hooks/useIsLandscape';
+import {ActionBar} from './Actions/ActionBar';
 import {CanvasArea} from './Canvas/CanvasArea';
 import {EditorHeader, type EditorHeaderProps} from './EditorHeader';
 import {EditorTabs} from './EditorTabs';
+import {FullScreenControls} from './FullScreenControls';
 import {NoticeBar} from './NoticeBar';
 import {PanelSlot} from './PanelSlot';
 import {TextEntryBar} from './TextEntryBar';
 import {Timeline} from './Timeline/Timeline';
 import {Transport} from './Transport';
+
+/** The share of a portrait screen for the timeline, the action bar and the tabs. */
+const TOOLS_HEIGHT_FRACTION = 0.42;
 
 /** The stage (header, canvas, transport) above the controls, or beside them in landscape. Nothing overlaps the canvas. */
 export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
@@ -20,6 +25,12 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
   const screenHeight = useSafeAreaFrame().height;
   const activePanel = useEditor(state => state.activePanel);
   const textEntry = useEditor(state => state.textEntry);
+  const isFullScreen = useEditor(state => state.isFullScreen);
+  const showsTools = !textEntry && !isFullScreen;
+  const toolsHeight =
+    isLandscape || activePanel
+      ? undefined
+      : screenHeight * TOOLS_HEIGHT_FRACTION;
   const minCanvasHeight = textEntry ? 0 : screenHeight / 3;
 
   return (
@@ -28,21 +39,28 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
         behavior="padding"
         style={[styles.fill, isLandscape && styles.row]}>
         <View style={isLandscape ? styles.fill : styles.portraitStage}>
-          {!textEntry && <EditorHeader {...headerProps} />}
+          {showsTools && <EditorHeader {...headerProps} />}
           <CanvasArea minHeight={minCanvasHeight} />
-          {!textEntry && <Transport />}
+          {showsTools && <Transport />}
+          {isFullScreen && <FullScreenControls />}
         </View>
         <View
-          style={
-            isLandscape
-              ? [styles.landscapeControls, {borderColor: colors.border}]
-              : styles.portraitControls
-          }>
+          style={[
+            isLandscape ? styles.landscapeControls : styles.portraitControls,
+            isFullScreen && styles.hidden,
+            {borderColor: colors.border},
+          ]}>
           {textEntry && <TextEntryBar entry={textEntry} />}
-          <View style={[styles.tools, textEntry && styles.hidden]}>
+          <View
+            style={[
+              styles.tools,
+              {height: toolsHeight},
+              textEntry && styles.hidden,
+            ]}>
             {activePanel && <PanelSlot panelId={activePanel} />}
             <Timeline isFolded={activePanel !== null} />
             <NoticeBar />
+            {!activePanel && <ActionBar />}
             <EditorTabs />
           </View>
         </View>

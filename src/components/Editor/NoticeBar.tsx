@@ -11,7 +11,7 @@ import {FADE_MS, RADIUS, SPACING} from '@/theme/metrics';
 
 const AUTO_DISMISS_MS = 5000;
 
-/** Shows the editor's notice above the tabs. One with a detail or an action stays until dismissed. */
+/** Shows the editor's notice below the timeline. One with a detail or an action stays until dismissed. */
 export function NoticeBar(): ReactElement | null {
   const {colors} = useAppTheme();
   const notice = useEditor(state => state.notice);
@@ -73,11 +73,7 @@ export function NoticeBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
-    bottom: 58,
-    zIndex: 1,
+    margin: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,

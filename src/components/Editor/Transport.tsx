@@ -1,43 +1,54 @@
-import {useSyncExternalStore, type ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '@/components/ui/IconButton';
-import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
+import {
+  useDocument,
+  useEditorSession,
+  usePlayer,
+} from '@/hooks/editor/useEditorSession';
 import {SPACING} from '@/theme/metrics';
 import {TimeLabel} from './TimeLabel';
 
-export function Transport(): ReactElement {
-  const {player, documentStore} = useEditorSession();
-  const isPlaying = useSyncExternalStore(player.subscribe, () =>
-    player.isPlaying(),
-  );
-  const canUndo = useDocument(state => state.canUndo);
-  const canRedo = useDocument(state => state.canRedo);
-  const {undo, redo} = documentStore.getState();
+/** The time, the frame steps and play, with `children` at the end. */
+export function TransportRow({children}: {children: ReactNode}): ReactElement {
+  const {player} = useEditorSession();
+  const isPlaying = usePlayer(() => player.isPlaying());
   return (
     <View style={styles.transport}>
       <View style={styles.side}>
         <TimeLabel />
       </View>
       <IconButton
+        icon="previousFrame"
+        label="Previous frame"
+        color="muted"
+        onPress={() => player.seekToFrame(player.getFrame() - 1)}
+      />
+      <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}
         onPress={() => (isPlaying ? player.pause() : player.play())}
       />
-      <View style={[styles.side, styles.history]}>
-        <IconButton
-          icon="undo"
-          label="Undo"
-          disabled={!canUndo}
-          onPress={undo}
-        />
-        <IconButton
-          icon="redo"
-          label="Redo"
-          disabled={!canRedo}
-          onPress={redo}
-        />
-      </View>
+      <IconButton
+        icon="nextFrame"
+        label="Next frame"
+        color="muted"
+        onPress={() => player.seekToFrame(player.getFrame() + 1)}
+      />
+      <View style={[styles.side, styles.trailing]}>{children}</View>
     </View>
+  );
+}
+
+export function Transport(): ReactElement {
+  const {undo, redo} = useEditorSession().documentStore.getState();
+  const canUndo = useDocument(state => state.canUndo);
+  const canRedo = useDocument(state => state.canRedo);
+  return (
+    <TransportRow>
+      <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={undo} />
+      <IconButton icon="redo" label="Redo" disabled={!canRedo} onPress={redo} />
+    </TransportRow>
   );
 }
 
@@ -48,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   side: {flex: 1},
-  history: {flexDirection: 'row', justifyContent: 'flex-end'},
+  trailing: {flexDirection: 'row', justifyContent: 'flex-end'},
 });

@@ -18,6 +18,13 @@ const OWN_ICON_PATHS = {
     'M12 7a3 3 0 1 0 0 6 3 3 0 0 0 0-6zM5.5 8.5C3.4 9.4 2 10.8 2 12.5c0 2.8 4.5 5 10 5m6.5-9c2.1.9 3.5 2.3 3.5 4 0 2-2.2 3.7-5.5 4.5M9.5 15l2.5 2.5L9.5 20',
   transition: 'M3 5v14l18-14v14z',
   sparkle: 'm10 5 2 6 6 2-6 2-2 6-2-6-6-2 6-2zM19 3v5m-2.5-2.5h5',
+  previousFrame: 'M13 7v10l-7-5zM17.5 7v10',
+  nextFrame: 'M11 7v10l7-5zM6.5 7v10',
+  closeGap: 'M4 5v14M21 12H9m5-5-5 5 5 5',
+  sequence: 'M2 7h20v10H2zM8.5 7v10m7-10v10',
+  curve: 'M3 20C14 20 10 4 21 4',
+  safeZones:
+    'M6 2h12a2 2 0 0 1 2 2v16a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V4a2 2 0 0 1 2-2zM8 9V7h2m4 0h2v2m0 6v2h-2m-4 0H8v-2',
   flipHorizontal: 'M12 3v18M8 7v10H2.5zm8 0v10h5.5z',
   flipVertical: 'M3 12h18M7 8h10V2.5zm0 8h10v5.5z',
 } as const;

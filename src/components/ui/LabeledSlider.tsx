@@ -2,9 +2,9 @@ import Slider from '@react-native-community/slider';
 import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '@/hooks/useAppTheme';
-import {RADIUS, SPACING, TOUCH_TARGET_PT} from '@/theme/metrics';
+import {RADIUS, TOUCH_TARGET_PT} from '@/theme/metrics';
 import {clamp, lerp} from '@/utils/math';
-import {AppText} from './AppText';
+import {SliderLabels} from './SliderLabels';
 
 const DOUBLE_TAP_MS = 350;
 /** The native slider runs over whole positions; about one per point of track. */
@@ -30,6 +30,8 @@ export interface LabeledSliderProps extends SliderRange {
   onChange: (value: number) => void;
   /** Called once, after the last `onChange` of a gesture. */
   onCommit: () => void;
+  /** Makes the value a button, and puts the label, the slider and the value in one row. */
+  onValuePress?: () => void;
 }
 
 function toFraction(
@@ -59,6 +61,7 @@ export function LabeledSlider({
   formatValue = String,
   onChange,
   onCommit,
+  onValuePress,
   ...range
 }: LabeledSliderProps): ReactElement {
   const {colors} = useAppTheme();
@@ -105,17 +108,10 @@ export function LabeledSlider({
   }
 
   return (
-    <View>
-      <View aria-hidden style={styles.header}>
-        <AppText
-          variant="panelLabel"
-          color="muted"
-          numberOfLines={1}
-          style={styles.label}>
-          {label}
-        </AppText>
-        <AppText variant="time">{formatValue(shownValue)}</AppText>
-      </View>
+    <SliderLabels
+      label={label}
+      valueText={formatValue(shownValue)}
+      onValuePress={onValuePress}>
       <View style={styles.sliderArea}>
         <View style={[styles.track, {backgroundColor: colors.track}]}>
           {hasZeroMark && (
@@ -159,18 +155,11 @@ export function LabeledSlider({
           style={styles.slider}
         />
       </View>
-    </View>
+    </SliderLabels>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  label: {flexShrink: 1},
   sliderArea: {justifyContent: 'center'},
   slider: {height: TOUCH_TARGET_PT},
   track: {

@@ -11,7 +11,8 @@ export function SegmentedControl<Value extends string | number>({
   choices,
   selectedValue,
   onSelect,
-}: ChoiceProps<Value>): ReactElement {
+  sizesToLabels = false,
+}: ChoiceProps<Value> & {sizesToLabels?: boolean}): ReactElement {
   const {colors} = useAppTheme();
   return (
     <View
@@ -27,7 +28,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={choice.isDisabled}
             onPress={() => onSelect(choice.value)}
-            style={styles.target}>
+            style={[
+              styles.target,
+              sizesToLabels ? styles.proportional : styles.equal,
+            ]}>
             <View
               style={[
                 styles.segment,
@@ -49,7 +53,9 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: RADIUS.control},
-  target: {flex: 1, padding: SPACING.xs},
+  target: {padding: SPACING.xs},
+  equal: {flex: 1},
+  proportional: {flexGrow: 1, flexShrink: 1},
   segment: {
     flexGrow: 1,
     alignItems: 'center',

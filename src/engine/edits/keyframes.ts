@@ -92,14 +92,29 @@ export function setChangedValues(
   clipFrame: number,
   values: PropertyValues,
 ): Clip {
-  return (Object.entries(values) as [KeyframeProperty, number][]).reduce(
-    (edited, [property, value]) =>
-      Math.abs(value - evaluateProperty(clip, property, clipFrame)) <
-      VALUE_EPSILON
-        ? edited
-        : setPropertyValue(edited, property, clipFrame, value),
-    clip,
-  );
+  const entries = Object.entries(values) as [KeyframeProperty, number][];
+  // Both axes of the position are keyed together.
+  const getGroup = (property: KeyframeProperty): KeyframeProperty =>
+    property === 'posY' ? 'posX' : property;
+  const changedGroups = entries
+    .filter(
+      ([property, value]) =>
+        Math.abs(value - evaluateProperty(clip, property, clipFrame)) >
+        VALUE_EPSILON,
+    )
+    .map(([property]) => getGroup(property));
+  return entries
+    .filter(([property]) => changedGroups.includes(getGroup(property)))
+    .reduce(
+      (edited, [property, value]) =>
+        setPropertyValue(edited, property, clipFrame, value),
+      clip,
+    );
+}
+
+/** The clip frame nearest to film frame `frame`, so that no keyframe is set where the timeline cannot show it. */
+export function toClipFrame(clip: Clip, frame: number): number {
+  return clamp(frame - clip.startFrame, 0, clip.frameCount);
 }
 
 /** The whole frames inside the clip that hold one of `keyframes`, each with its first keyframe. */

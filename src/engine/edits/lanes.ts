@@ -1,6 +1,11 @@
-import type {Project} from '@/engine/film/model';
+import type {Lane, Project} from '@/engine/film/model';
+import {getEndFrame} from '@/engine/film/time';
 import {clamp} from '@/utils/math';
 import {updateLane} from './update';
+
+export function getLaneEndFrame({clips}: Lane): number {
+  return clips.length > 0 ? getEndFrame(clips[clips.length - 1]) : 0;
+}
 
 /** Afterwards the lane is at `laneIndex`, counted from the bottom. */
 export function moveLane(

@@ -58,7 +58,7 @@ export function replaceMedia(
 export type Framing = 'fit' | 'fill';
 
 /** The scale at which the centred clip, at its rotation, fits whole inside the frame or covers it. */
-export function getFramingScale(
+function getFramingScale(
   project: Project,
   clip: Clip,
   clipFrame: number,
@@ -104,6 +104,13 @@ export function flipClip(
   axis: 'flipX' | 'flipY',
 ): Project {
   return updateClip(project, clipId, clip => ({...clip, [axis]: !clip[axis]}));
+}
+
+/** The side of the source that the clip shows at `side`, after its flips. */
+export function getSourceSide(clip: Clip, side: keyof Crop): keyof Crop {
+  const isFlipped =
+    side === 'left' || side === 'right' ? clip.flipX : clip.flipY;
+  return isFlipped ? OPPOSITE_SIDES[side] : side;
 }
 
 export function setCrop(

@@ -1,6 +1,6 @@
 import type {Clip, Project} from '@/engine/film/model';
 import {findById, locateClip} from '@/engine/film/queries';
-import {getEndFrame} from '@/engine/film/time';
+import {getLaneEndFrame} from './lanes';
 import {moveClip} from './move';
 
 /** Moves clips from other lanes to the end of a lane, in order and with no gaps. */
@@ -10,12 +10,10 @@ export function appendToLane(
   clipIds: readonly string[],
 ): Project {
   return clipIds.reduce((edited, clipId) => {
-    const clips = findById(edited.lanes, laneId)?.clips ?? [];
-    const endFrame =
-      clips.length > 0 ? getEndFrame(clips[clips.length - 1]) : 0;
-    return findById(clips, clipId)
+    const lane = findById(edited.lanes, laneId);
+    return !lane || findById(lane.clips, clipId)
       ? edited
-      : moveClip(edited, clipId, endFrame, laneId);
+      : moveClip(edited, clipId, getLaneEndFrame(lane), laneId);
   }, project);
 }
 

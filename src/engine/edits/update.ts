@@ -12,9 +12,13 @@ export function replaceAtIndex<Item>(
   return copy;
 }
 
+export function createLockedLaneError(): UserError {
+  return new UserError('This lane is locked.', 'Unlock it to make changes.');
+}
+
 export function assertUnlocked(lane: Lane): void {
   if (lane.locked) {
-    throw new UserError('This lane is locked.', 'Unlock it to make changes.');
+    throw createLockedLaneError();
   }
 }
 

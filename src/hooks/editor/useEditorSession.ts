@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useSyncExternalStore} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import type {DocumentState} from '@/store/documentStore';
@@ -24,6 +24,11 @@ export function useDocument<Value>(
   selector: (state: DocumentState) => Value,
 ): Value {
   return useStore(useEditorSession().documentStore, selector);
+}
+
+/** Follows the player. `getValue` must not read the playhead, which changes on every frame. */
+export function usePlayer<Value>(getValue: () => Value): Value {
+  return useSyncExternalStore(useEditorSession().player.subscribe, getValue);
 }
 
 export function useEditor<Value>(

@@ -1,7 +1,8 @@
-import type {Project} from '@/engine/film/model';
+import type {Clip, Project} from '@/engine/film/model';
 import {
   FRAME_EPSILON,
   framesToMs,
+  getEndFrame,
   getFilmFrameCount,
   msToFrames,
 } from '@/engine/film/time';
@@ -96,6 +97,16 @@ export class Player {
       this.stopClock();
       this.showFrame(Math.round(frame));
     }
+  }
+
+  /** Pauses, and moves a playhead that is outside the clip onto it, so that an edit of the clip shows. */
+  revealClip(clip: Clip): void {
+    const endFrame = getEndFrame(clip);
+    this.seekToFrame(
+      this.frame > endFrame
+        ? endFrame - 1
+        : Math.max(this.frame, Math.ceil(clip.startFrame)),
+    );
   }
 
   /** Plays up to `stopFrame` or the film's end. From the end, it starts over. */

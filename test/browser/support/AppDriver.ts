@@ -8,6 +8,11 @@ const SLIDER_THUMB_RADIUS_PT = 10;
 /** Longer than the autosave deadline. */
 const AUTOSAVE_WAIT_MS = 1100;
 
+/** Playwright scrolls even `overflow: hidden` boxes to reveal an element, which no finger can. */
+const UNSCROLLABLE_TIMELINE_CSS =
+  '[data-testid=timeline], [data-testid=timeline-lanes] {overflow: clip !important}';
+const HIDDEN_OVERLAY_CSS = '[data-testid=canvas-overlay] {visibility: hidden}';
+
 /** Drives the real screens by touch. */
 export class AppDriver {
   constructor(page, touch, harness) {
@@ -19,6 +24,7 @@ export class AppDriver {
   async launch() {
     await this.page.bringToFront();
     await this.page.goto(process.env.KINOPLY_URL);
+    await this.page.addStyleTag({content: UNSCROLLABLE_TIMELINE_CSS});
   }
 
   getControl(role, name) {
@@ -110,13 +116,15 @@ export class AppDriver {
     await scrubTo(this, seconds);
   }
 
-  /** A screenshot of the canvas once it has stopped changing. */
+  /** A screenshot of the film's picture, without the selection and guides, once it has stopped changing. */
   async captureCanvas() {
     let previous;
     for (;;) {
       await this.page.waitForTimeout(250);
       const image = decodePng(
-        await this.page.getByTestId('canvas').screenshot(),
+        await this.page
+          .getByTestId('canvas')
+          .screenshot({style: HIDDEN_OVERLAY_CSS}),
       );
       if (
         previous?.data.length === image.data.length &&

@@ -1,60 +1,62 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {PROJECT_SHORT_SIDE, getFrameSize} from '@/engine/film/frameSize';
-import {getFitScale} from '@/engine/geometry/rect';
-import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
+import {getCanvasLayout} from '@/hooks/editor/canvas/canvasLayout';
+import {useCanvasGestures} from '@/hooks/editor/canvas/useCanvasGestures';
+import {
+  useDocument,
+  useEditor,
+  useEditorSession,
+} from '@/hooks/editor/useEditorSession';
 import {useAppTheme} from '@/hooks/useAppTheme';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {SPACING} from '@/theme/metrics';
-
-const MARGIN_PT = SPACING.sm;
+import {CanvasOverlay} from './CanvasOverlay';
 
 export function CanvasArea({minHeight}: {minHeight: number}): ReactElement {
   const {colors} = useAppTheme();
   const {player} = useEditorSession();
   const frameSize = useDocument(state => getFrameSize(state.project.aspect));
+  const isFullScreen = useEditor(state => state.isFullScreen);
   const [area, handleLayout] = useLayoutSize();
-  const pointsPerPixel = Math.max(
-    0,
-    getFitScale(frameSize, {
-      width: area.width - 2 * MARGIN_PT,
-      height: area.height - 2 * MARGIN_PT,
-    }),
+  const layout = useMemo(
+    () => getCanvasLayout(area, frameSize, isFullScreen ? 0 : SPACING.sm),
+    [area, frameSize, isFullScreen],
   );
-  const width = Math.round(frameSize.width * pointsPerPixel);
-  const height = Math.round(frameSize.height * pointsPerPixel);
+  const {gesture, paths} = useCanvasGestures(layout);
+  const {x: left, y: top, width, height} = layout.frame;
   // Behind the export sheet, the preview gives up its decoders.
   const shortSide = useIsFocused()
-    ? PixelRatio.getPixelSizeForLayoutSize(PROJECT_SHORT_SIDE * pointsPerPixel)
+    ? PixelRatio.getPixelSizeForLayoutSize(
+        PROJECT_SHORT_SIDE * layout.pointsPerPixel,
+      )
     : 0;
 
   useEffect(() => player.setPreviewShortSide(shortSide), [player, shortSide]);
 
   return (
-    <View
-      onLayout={handleLayout}
-      style={[
-        styles.area,
-        {minHeight, backgroundColor: colors.canvasSurround},
-      ]}>
+    <GestureDetector gesture={gesture}>
       <View
-        testID="canvas"
-        accessible
-        role="img"
-        aria-label={`Canvas, ${frameSize.width}×${frameSize.height}`}
+        testID="canvas-area"
+        collapsable={false}
+        onLayout={handleLayout}
         style={[
-          styles.frame,
-          {
-            width,
-            height,
-            left: Math.round((area.width - width) / 2),
-            top: Math.round((area.height - height) / 2),
-          },
+          styles.area,
+          {minHeight, backgroundColor: colors.canvasSurround},
         ]}>
-        <player.viewport.View />
+        <View
+          testID="canvas"
+          accessible
+          role="img"
+          aria-label={`Canvas, ${frameSize.width}×${frameSize.height}`}
+          style={[styles.frame, {left, top, width, height}]}>
+          <player.viewport.View />
+        </View>
+        {!isFullScreen && <CanvasOverlay layout={layout} paths={paths} />}
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 

@@ -1,67 +1,113 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {describeClip, getLaneIcon} from '@/components/Editor/clipLabels';
-import {AppText} from '@/components/ui/AppText';
-import {Icon} from '@/components/ui/Icon';
-import {PressableView} from '@/components/ui/PressableView';
-import type {Lane} from '@/engine/film/model';
-import {useDocument, useEditor} from '@/hooks/editor/useEditorSession';
-import {useSelectedClip} from '@/hooks/editor/useSelection';
-import {useAppTheme} from '@/hooks/useAppTheme';
-import {getLaneColor} from '@/theme/colors';
-import {RADIUS, SPACING} from '@/theme/metrics';
+import {StyleSheet} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {findTransitionAtEdge} from '@/engine/edits/transitions';
+import type {Clip, Lane} from '@/engine/film/model';
+import {findById, findClipIndexAtOrBefore} from '@/engine/film/queries';
+import {canAppendTo} from '@/hooks/editor/timeline/timelineLayout';
+import {
+  CLIP_INSET_PT,
+  ROW_HEIGHT_PT,
+} from '@/hooks/editor/timeline/timelineMetrics';
+import {getTransitionSpan} from '@/hooks/editor/timeline/useDraftSpans';
+import {useLiftStyle} from '@/hooks/editor/timeline/useLiftStyle';
+import type {FrameWindow} from '@/hooks/editor/timeline/useVisibleWindow';
+import type {Selection} from '@/store/editorStore';
+import {DISABLED_OPACITY} from '@/theme/metrics';
+import {AppendButton} from './AppendButton';
+import {ClipSelection} from './ClipSelection';
+import {ClipView} from './ClipView';
+import {LaneHeader} from './LaneHeader';
+import {ScrollingTrack} from './ScrollingTrack';
+import {TransitionBlock} from './TransitionBlock';
 
-export const LANE_HEIGHT_PT = 48;
+interface LaneRowProps {
+  lane: Lane;
+  row: number;
+  /** Null unless the selection is this lane or on it. */
+  selection: Selection | null;
+  frameWindow: FrameWindow;
+  isImporting: boolean;
+  onAppend: (laneId: string) => void;
+}
+
+/** The clips in the window, and the selected one, which a drag can bring into it from anywhere. */
+function listMountedClips(
+  lane: Lane,
+  {startFrame, endFrame}: FrameWindow,
+  selectedClip: Clip | undefined,
+): Clip[] {
+  const clips = lane.clips.slice(
+    Math.max(0, findClipIndexAtOrBefore(lane, startFrame)),
+    findClipIndexAtOrBefore(lane, endFrame) + 1,
+  );
+  return selectedClip && !clips.includes(selectedClip)
+    ? [...clips, selectedClip]
+    : clips;
+}
 
 export function LaneRow({
   lane,
-  pointsPerFrame,
-}: {
-  lane: Lane;
-  pointsPerFrame: number;
-}): ReactElement {
-  const {colors, scheme} = useAppTheme();
-  const assets = useDocument(state => state.project.assets);
-  const selectClip = useEditor(state => state.selectClip);
-  const selectedClip = useSelectedClip();
-  const laneColor = getLaneColor(lane.kind, scheme);
+  row,
+  selection,
+  frameWindow,
+  ...appendProps
+}: LaneRowProps): ReactElement {
+  const liftStyle = useLiftStyle('lane', lane.id);
+  const selectedClip =
+    selection?.type === 'clip' ? findById(lane.clips, selection.id) : undefined;
+  const clips = listMountedClips(lane, frameWindow, selectedClip);
+  const transitions = clips.flatMap(
+    clip => findTransitionAtEdge(lane, clip.id, 'end') ?? [],
+  );
   return (
-    <View testID="lane" style={styles.lane}>
-      {lane.clips.map(clip => (
-        <PressableView
-          key={clip.id}
-          testID="clip"
-          onPress={() => selectClip(clip.id)}
-          style={[
-            styles.clip,
-            {
-              left: clip.startFrame * pointsPerFrame,
-              width: clip.frameCount * pointsPerFrame,
-              backgroundColor: laneColor,
-              borderColor: clip === selectedClip ? colors.accent : laneColor,
-            },
-          ]}>
-          <Icon name={getLaneIcon(lane.kind)} size={14} />
-          <AppText variant="caption" numberOfLines={1}>
-            {describeClip(clip, assets)}
-          </AppText>
-        </PressableView>
-      ))}
-    </View>
+    <Animated.View
+      testID="lane"
+      style={[
+        styles.row,
+        selection && styles.selected,
+        {top: row * ROW_HEIGHT_PT},
+        liftStyle,
+      ]}>
+      <ScrollingTrack style={[styles.track, lane.hidden && styles.hidden]}>
+        {clips.map(clip => (
+          <ClipView
+            key={clip.id}
+            clip={clip}
+            isSelected={clip === selectedClip}
+            frameWindow={frameWindow}
+          />
+        ))}
+        {transitions.map(transition => (
+          <TransitionBlock
+            key={transition.id}
+            id={transition.id}
+            span={getTransitionSpan(lane, transition)}
+            bounds={frameWindow}
+            isSelected={
+              selection?.type === 'transition' && selection.id === transition.id
+            }
+          />
+        ))}
+        {canAppendTo(lane) && <AppendButton lane={lane} {...appendProps} />}
+        {selectedClip && (
+          <ClipSelection
+            key={selectedClip.id}
+            clip={selectedClip}
+            isLocked={lane.locked}
+            frameWindow={frameWindow}
+          />
+        )}
+      </ScrollingTrack>
+      <LaneHeader lane={lane} isSelected={selection?.type === 'lane'} />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  lane: {height: LANE_HEIGHT_PT, justifyContent: 'center'},
-  clip: {
-    position: 'absolute',
-    minWidth: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACING.sm,
-    borderWidth: 2,
-    borderRadius: RADIUS.clip,
-    overflow: 'hidden',
-  },
+  row: {position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT_PT},
+  // What is dragged is selected, and passes over the other rows.
+  selected: {zIndex: 1},
+  track: {top: CLIP_INSET_PT, bottom: CLIP_INSET_PT},
+  hidden: {opacity: DISABLED_OPACITY},
 });

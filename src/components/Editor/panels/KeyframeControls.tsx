@@ -6,14 +6,15 @@ import {PressableView} from '@/components/ui/PressableView';
 import {
   deleteKeyframe,
   findKeyframe,
+  indexKeyedFrames,
   setKeyframe,
+  toClipFrame,
 } from '@/engine/edits/keyframes';
 import {updateClip} from '@/engine/edits/update';
 import {getTrack} from '@/engine/film/animation';
 import type {KeyframeProperty} from '@/engine/film/constants';
 import type {Clip} from '@/engine/film/model';
-import {getFilmFrameCount} from '@/engine/film/time';
-import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
+import {useEditorSession} from '@/hooks/editor/useEditorSession';
 import {useSettledFrame} from '@/hooks/editor/useSettledFrame';
 
 interface KeyframeControlsProps {
@@ -28,25 +29,35 @@ export function KeyframeControls({
   properties,
 }: KeyframeControlsProps): ReactElement {
   const {documentStore, player} = useEditorSession();
-  const filmFrameCount = useDocument(state => getFilmFrameCount(state.project));
-  const playheadFrame = useSettledFrame();
-  const hasKeyframe = properties.some(property =>
-    findKeyframe(clip, property, playheadFrame - clip.startFrame),
-  );
-  const keyedFrames = properties
-    .flatMap(property => getTrack(clip, property))
-    .map(keyframe => Math.round(clip.startFrame + keyframe.frame))
-    .filter(frame => frame >= 0 && frame <= filmFrameCount);
-  const previousFrame = Math.max(
-    ...keyedFrames.filter(frame => frame < playheadFrame),
-  );
-  const nextFrame = Math.min(
-    ...keyedFrames.filter(frame => frame > playheadFrame),
+  const settledFrame = useSettledFrame();
+  const keyframes = properties.flatMap(property => getTrack(clip, property));
+  const keyedFrames = [...indexKeyedFrames(clip, keyframes).keys()].map(frame =>
+    Math.round(clip.startFrame + frame),
   );
 
+  // The buttons show the state at the settled frame, and act on the player's exact one.
+  const isKeyedAt = (frame: number): boolean =>
+    properties.some(property =>
+      findKeyframe(clip, property, toClipFrame(clip, frame)),
+    );
+  const getPreviousFrame = (frame: number): number =>
+    Math.max(...keyedFrames.filter(keyed => keyed < frame));
+  const getNextFrame = (frame: number): number =>
+    Math.min(...keyedFrames.filter(keyed => keyed > frame));
+  const hasKeyframe = isKeyedAt(settledFrame);
+
+  function seekToKeyframe(frame: number): void {
+    if (Number.isFinite(frame)) {
+      player.seekToFrame(frame);
+    }
+  }
+
   function handleToggle(): void {
-    const clipFrame = player.getFrame() - clip.startFrame;
-    const toggleKeyframe = hasKeyframe ? deleteKeyframe : setKeyframe;
+    const toggleKeyframe = isKeyedAt(player.getFrame())
+      ? deleteKeyframe
+      : setKeyframe;
+    const clipFrame = toClipFrame(clip, player.getFrame());
+    player.seekToFrame(clip.startFrame + clipFrame);
     documentStore
       .getState()
       .commitEdit(project =>
@@ -64,8 +75,8 @@ export function KeyframeControls({
       <IconButton
         icon="chevron-left"
         label="Previous keyframe"
-        disabled={!Number.isFinite(previousFrame)}
-        onPress={() => player.seekToFrame(previousFrame)}
+        disabled={!Number.isFinite(getPreviousFrame(settledFrame))}
+        onPress={() => seekToKeyframe(getPreviousFrame(player.getFrame()))}
       />
       <PressableView
         aria-label={hasKeyframe ? 'Delete keyframe' : 'Set keyframe'}
@@ -73,15 +84,15 @@ export function KeyframeControls({
         style={styles.toggle}>
         <Icon
           name="diamond"
-          color={keyedFrames.length > 0 ? 'accent' : 'text'}
+          color={keyframes.length > 0 ? 'accent' : 'text'}
           isFilled={hasKeyframe}
         />
       </PressableView>
       <IconButton
         icon="chevron-right"
         label="Next keyframe"
-        disabled={!Number.isFinite(nextFrame)}
-        onPress={() => player.seekToFrame(nextFrame)}
+        disabled={!Number.isFinite(getNextFrame(settledFrame))}
+        onPress={() => seekToKeyframe(getNextFrame(player.getFrame()))}
       />
     </View>
   );

@@ -1,84 +1,35 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {KeyframeControls} from '@/components/Editor/panels/KeyframeControls';
-import {PanelBody} from '@/components/Editor/panels/PanelBody';
-import {
-  PropertySlider,
-  type PropertySliderSpec,
-} from '@/components/Editor/panels/PropertySlider';
+import {PanelInset} from '@/components/Editor/panels/PanelBody';
+import {PropertySlider} from '@/components/Editor/panels/PropertySlider';
 import {SelectLayerPrompt} from '@/components/Editor/panels/SelectLayerPrompt';
+import {AppText} from '@/components/ui/AppText';
+import {Chip} from '@/components/ui/Chip';
 import {ChipRow, type Choice} from '@/components/ui/ChipRow';
-import {findKeyframe, updateKeyframe} from '@/engine/edits/keyframes';
+import {SegmentedControl} from '@/components/ui/SegmentedControl';
+import type {Edit} from '@/engine/edits/applyEdit';
+import {
+  findSegment,
+  setSegmentEasing,
+  type Segment,
+} from '@/engine/edits/keyframes';
 import {updateClip} from '@/engine/edits/update';
+import {getTrack} from '@/engine/film/animation';
 import type {Easing} from '@/engine/film/constants';
-import {useDocument} from '@/hooks/editor/useEditorSession';
+import {getEasingCurve, type BezierCurve} from '@/engine/film/easing';
+import type {Clip} from '@/engine/film/model';
+import {framesToMs} from '@/engine/film/time';
+import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
 import {useSelectedClip} from '@/hooks/editor/useSelection';
 import {useSettledFrame} from '@/hooks/editor/useSettledFrame';
-import {SPACING} from '@/theme/metrics';
-import {formatDegrees, formatPercent, formatPixels} from '@/utils/format';
+import {SPACING, TOUCH_TARGET_PT} from '@/theme/metrics';
+import {formatTimecode} from '@/utils/format';
+import {CurveEditor} from './CurveEditor';
+import {PROPERTY_GROUPS} from './propertyGroups';
 
 const ANIMATABLE_KINDS = ['media', 'text', 'shape', 'overlay'];
-const POSITION_RANGE = {
-  min: -1920,
-  max: 1920,
-  defaultValue: 0,
-  formatValue: formatPixels,
-};
-
-const PROPERTY_GROUPS: (Choice<number> & {sliders: PropertySliderSpec[]})[] = [
-  {
-    value: 0,
-    label: 'Position',
-    sliders: [
-      {property: 'posX', label: 'X', ...POSITION_RANGE},
-      {property: 'posY', label: 'Y', ...POSITION_RANGE},
-    ],
-  },
-  {
-    value: 1,
-    label: 'Scale',
-    sliders: [
-      {
-        property: 'scale',
-        label: 'Scale',
-        min: 0,
-        max: 4,
-        step: 0.01,
-        defaultValue: 1,
-        formatValue: formatPercent,
-      },
-    ],
-  },
-  {
-    value: 2,
-    label: 'Rotation',
-    sliders: [
-      {
-        property: 'rotation',
-        label: 'Rotation',
-        min: -360,
-        max: 360,
-        defaultValue: 0,
-        formatValue: formatDegrees,
-      },
-    ],
-  },
-  {
-    value: 3,
-    label: 'Opacity',
-    sliders: [
-      {
-        property: 'opacity',
-        label: 'Opacity',
-        min: 0,
-        max: 1,
-        step: 0.01,
-        defaultValue: 1,
-        formatValue: formatPercent,
-      },
-    ],
-  },
-];
+const LINEAR_CURVE: BezierCurve = [0.25, 0.25, 0.75, 0.75];
 
 const EASING_CHOICES: Choice<Easing>[] = [
   {value: 'linear', label: 'Linear'},
@@ -88,11 +39,31 @@ const EASING_CHOICES: Choice<Easing>[] = [
   {value: 'hold', label: 'Hold'},
 ];
 
+/** The next step, or the span that the easing applies to. */
+function describeSegment(
+  clip: Clip,
+  segment: Segment | undefined,
+  fps: number,
+): string {
+  if (!segment?.right) {
+    return segment
+      ? 'Scrub, then change the value'
+      : 'Set a keyframe to animate';
+  }
+  const [start, end] = [segment.left, segment.right].map(({frame}) =>
+    formatTimecode(framesToMs(Math.max(0, clip.startFrame + frame), fps)),
+  );
+  return `Easing ${start} to\u00a0${end}`;
+}
+
 export function AnimatePanel(): ReactElement {
-  const commitEdit = useDocument(state => state.commitEdit);
+  const {documentStore, player} = useEditorSession();
+  const {commitEdit, previewEdit, commitDraft} = documentStore.getState();
+  const fps = useDocument(state => state.project.fps);
   const clip = useSelectedClip();
   const playheadFrame = useSettledFrame();
   const [groupIndex, setGroupIndex] = useState(0);
+  const [curveClipId, setCurveClipId] = useState<string | null>(null);
   if (!clip || !ANIMATABLE_KINDS.includes(clip.kind)) {
     return (
       <SelectLayerPrompt
@@ -104,57 +75,102 @@ export function AnimatePanel(): ReactElement {
   }
   const {sliders} = PROPERTY_GROUPS[groupIndex];
   const properties = sliders.map(slider => slider.property);
-  const keyframes = properties.flatMap(
-    property =>
-      findKeyframe(clip, property, playheadFrame - clip.startFrame) ?? [],
-  );
+  const segment = properties
+    .map(property =>
+      findSegment(clip, property, playheadFrame - clip.startFrame),
+    )
+    .find(Boolean);
 
-  const handleEasingSelect = (easing: Easing): void => {
-    commitEdit(project =>
+  const createEasingEdit =
+    (easing: Easing, curve?: BezierCurve): Edit =>
+    project =>
       updateClip(project, clip.id, current =>
-        keyframes.reduce(
-          (edited, {id}) => updateKeyframe(edited, id, {easing}),
+        setSegmentEasing(
           current,
+          properties,
+          player.getFrame() - clip.startFrame,
+          {easing, curve},
         ),
-      ),
-    );
-  };
+      );
 
+  if (segment && curveClipId === clip.id) {
+    return (
+      <CurveEditor
+        curve={getEasingCurve(segment.left) ?? LINEAR_CURVE}
+        onChange={curve => previewEdit(createEasingEdit('custom', curve))}
+        onCommit={commitDraft}
+        onDone={() => setCurveClipId(null)}
+      />
+    );
+  }
   return (
-    <PanelBody>
+    <ScrollView bounces={false} contentContainerStyle={styles.body}>
       <ChipRow
         role="tab"
         label="Property"
-        choices={PROPERTY_GROUPS.map(({value, label}) => ({value, label}))}
+        choices={PROPERTY_GROUPS.map((group, index) => ({
+          value: index,
+          label: group.label,
+          isModified: group.sliders.some(
+            ({property}) => getTrack(clip, property).length > 0,
+          ),
+        }))}
         selectedValue={groupIndex}
         onSelect={setGroupIndex}
       />
       <View style={styles.sliders}>
         {sliders.map(slider => (
-          <View key={slider.property} style={styles.slider}>
-            <PropertySlider clip={clip} {...slider} />
-          </View>
+          <PropertySlider key={slider.property} clip={clip} {...slider} />
         ))}
       </View>
-      <KeyframeControls clip={clip} properties={properties} />
-      <ChipRow
-        label="Easing"
-        choices={EASING_CHOICES.map(choice => ({
-          ...choice,
-          isDisabled: keyframes.length === 0,
-        }))}
-        selectedValue={keyframes[0]?.easing}
-        onSelect={handleEasingSelect}
-      />
-    </PanelBody>
+      <View style={styles.keyframeRow}>
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          style={styles.side}>
+          {describeSegment(clip, segment, fps)}
+        </AppText>
+        <KeyframeControls clip={clip} properties={properties} />
+        <View style={[styles.side, styles.trailing]}>
+          <Chip
+            icon="curve"
+            label="Curve"
+            isSelected={segment?.left.easing === 'custom'}
+            disabled={!segment}
+            onPress={() => setCurveClipId(clip.id)}
+          />
+        </View>
+      </View>
+      <PanelInset>
+        <SegmentedControl
+          sizesToLabels
+          label="Easing"
+          choices={EASING_CHOICES.map(choice => ({
+            ...choice,
+            isDisabled: !segment,
+          }))}
+          selectedValue={segment?.left.easing}
+          onSelect={easing => commitEdit(createEasingEdit(easing))}
+        />
+      </PanelInset>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // Five rows need all of a short screen's panel, so the spacing is whatever remains.
+  body: {flexGrow: 1, justifyContent: 'space-evenly'},
   sliders: {
-    flexDirection: 'row',
-    gap: SPACING.lg,
+    minHeight: 2 * TOUCH_TARGET_PT,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  slider: {flex: 1},
+  keyframeRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  side: {flex: 1},
+  trailing: {alignItems: 'flex-end'},
 });

@@ -1,0 +1,68 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {describeClip} from '@/components/Editor/clipLabels';
+import type {Clip} from '@/engine/film/model';
+import {findById} from '@/engine/film/queries';
+import {framesToMs} from '@/engine/film/time';
+import {getClipSpan, getDraftKey} from '@/hooks/editor/timeline/useDraftSpans';
+import {useLiftStyle} from '@/hooks/editor/timeline/useLiftStyle';
+import type {FrameWindow} from '@/hooks/editor/timeline/useVisibleWindow';
+import {useDocument, useEditor} from '@/hooks/editor/useEditorSession';
+import {useAppTheme} from '@/hooks/useAppTheme';
+import {getLaneColor} from '@/theme/colors';
+import {RADIUS} from '@/theme/metrics';
+import {formatTimecode} from '@/utils/format';
+import {getButtonRoleProps} from './buttonRole';
+import {ClipLabel} from './ClipLabel';
+import {Filmstrip} from './Filmstrip';
+import {SpanView} from './SpanView';
+
+interface ClipViewProps {
+  clip: Clip;
+  isSelected: boolean;
+  frameWindow: FrameWindow;
+}
+
+export const ClipView = memo(function ClipBlock(
+  props: ClipViewProps,
+): ReactElement {
+  const {clip, frameWindow} = props;
+  const {colors, scheme} = useAppTheme();
+  const assets = useDocument(state => state.project.assets);
+  const fps = useDocument(state => state.project.fps);
+  const selectClip = useEditor(state => state.selectClip);
+  const liftStyle = useLiftStyle('clip', clip.id);
+  const picture =
+    clip.kind === 'media' ? findById(assets, clip.assetId) : undefined;
+  const name = describeClip(clip, assets);
+  const span = getClipSpan(clip);
+  const [start, end] = [span.startFrame, span.endFrame].map(frame =>
+    formatTimecode(framesToMs(frame, fps)),
+  );
+
+  return (
+    <SpanView
+      testID="clip"
+      {...getButtonRoleProps(`${name}, ${start} to ${end}`, () =>
+        selectClip(clip.id),
+      )}
+      span={span}
+      draftKey={getDraftKey('clip', clip.id)}
+      bounds={frameWindow}
+      style={[
+        styles.clip,
+        {
+          backgroundColor: getLaneColor(clip.kind, scheme),
+          borderColor: colors.surface,
+        },
+        liftStyle,
+      ]}>
+      {picture && <Filmstrip {...props} asset={picture} />}
+      <ClipLabel {...props} name={name} isOnPicture={picture !== undefined} />
+    </SpanView>
+  );
+});
+
+const styles = StyleSheet.create({
+  clip: {borderRightWidth: 1, borderRadius: RADIUS.clip, overflow: 'hidden'},
+});
