@@ -1,73 +1,27 @@
-import type {SkParagraph} from '@shopify/react-native-skia';
-import {DEFAULT_FONT_FAMILY} from '@/data/fonts';
-import {createCenteredRect} from '@/engine/geometry/rect';
-import {TextAlign} from '@/engine/render/skiaEnums';
-import type {
-  CanvasPainter,
-  MeasureContext,
-  PlannedLayer,
-} from '@/engine/render/types';
-import type {RenderResources} from '@/engine/render/RenderResources';
-import {DEFAULT_TEXT_PROPS, resolveTextProps} from '@/engine/text/textProps';
-import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
-
-const WRAP_WIDTH_FRACTION = 0.9;
-
-/** `ParagraphBuilder.Make` leaks in CanvasKit, so one builder is reused. */
-const getBuilder = memoizeByIdentity(({skia, fontProvider}: RenderResources) =>
-  skia.ParagraphBuilder.Make({textAlign: TextAlign.Center}, fontProvider),
-);
-
-function getParagraph(
-  {clip}: PlannedLayer,
-  {resources, frameSize}: MeasureContext,
-): SkParagraph {
-  const {text, fontFamily, sizePt, colors} = resolveTextProps(clip.payload);
-  const color = colors[0] ?? DEFAULT_TEXT_PROPS.colors[0];
-  return resources.getCachedObject(
-    `text|${frameSize.width}|${fontFamily}|${sizePt}|${color}|${text}`,
-    () => {
-      const builder = getBuilder(resources);
-      builder.reset();
-      builder.pushStyle({
-        fontFamilies: [
-          fontFamily,
-          DEFAULT_FONT_FAMILY,
-          ...resources.fallbackFamilies,
-        ],
-        fontSize: sizePt,
-        color: resources.skia.Color(color),
-      });
-      const paragraph = builder.addText(text).build();
-      paragraph.layout(frameSize.width * WRAP_WIDTH_FRACTION);
-      return paragraph;
-    },
-  );
-}
+import type {CanvasPainter} from '@/engine/render/types';
+import {animateText} from '@/engine/text/animate/animateText';
+import {drawTextFrame, getFrameBounds} from '@/engine/text/draw/drawTextFrame';
+import {getTextScene} from '@/engine/text/scene/textScene';
 
 export const textPainter: CanvasPainter = {
   getContentBounds(layer, context) {
-    const paragraph = getParagraph(layer, context);
-    return createCenteredRect({
-      width: Math.max(0, paragraph.getLongestLine()),
-      height: paragraph.getHeight(),
-    });
+    return getTextScene(layer.clip.payload, context).bounds;
+  },
+
+  getInkBounds(layer, context) {
+    const scene = getTextScene(layer.clip.payload, context);
+    // At output scale 0 a solid has only its farthest copies, which bound the others.
+    return getFrameBounds(animateText(scene, layer, context.frameSize, 0));
   },
 
   drawContent(canvas, layer, opacity, context) {
-    const paragraph = getParagraph(layer, context);
-    if (opacity < 1) {
-      const paint = context.resources.createPaint();
-      paint.setAlphaf(opacity);
-      canvas.saveLayer(paint);
-    }
-    paragraph.paint(
-      canvas,
-      -paragraph.getMaxWidth() / 2,
-      -paragraph.getHeight() / 2,
+    const scene = getTextScene(layer.clip.payload, context);
+    const frame = animateText(
+      scene,
+      layer,
+      context.frameSize,
+      context.outputScale,
     );
-    if (opacity < 1) {
-      canvas.restore();
-    }
+    drawTextFrame(canvas, frame, opacity, scene, context.resources);
   },
 };

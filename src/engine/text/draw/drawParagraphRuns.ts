@@ -1,0 +1,87 @@
+import type {SkCanvas} from '@shopify/react-native-skia';
+import {createPlacementMatrix} from '@/engine/geometry/matrix3';
+import type {Rect} from '@/engine/geometry/rect';
+import type {RenderResources} from '@/engine/render/RenderResources';
+import {BlendMode, TileMode} from '@/engine/render/skiaEnums';
+import {getLocalBounds, type DrawOp} from '@/engine/text/animate/drawOps';
+import {SHAPING_SIZE} from '@/engine/text/FontRegistry';
+import type {GlyphStore, ParagraphRun} from '@/engine/text/layout/GlyphStore';
+import {createGradientShader} from './TextPaint';
+
+const OPAQUE_WHITE = Float32Array.of(1, 1, 1, 1);
+
+export function saveBoundedLayer(
+  canvas: SkCanvas,
+  {x, y, width, height}: Rect,
+  opacity: number,
+  blurSigma: number,
+  resources: RenderResources,
+): void {
+  const {skia} = resources;
+  const paint = resources.createPaint();
+  paint.setAlphaf(opacity);
+  if (blurSigma > 0) {
+    paint.setImageFilter(
+      resources.addToScope(
+        skia.ImageFilter.MakeBlur(blurSigma, blurSigma, TileMode.Decal, null),
+      ),
+    );
+  }
+  // The native `saveLayer` reads its bounds after freeing the copy that it makes of a plain object.
+  canvas.saveLayer(paint, skia.XYWHRect(x, y, width, height));
+}
+
+/** A paragraph's paint is fixed, so opacity, blur and gradients go through a layer of the op's size. */
+export function drawParagraphRuns(
+  canvas: SkCanvas,
+  op: DrawOp,
+  runs: readonly ParagraphRun[],
+  groupOpacity: number,
+  store: GlyphStore,
+  resources: RenderResources,
+): void {
+  const letterRuns = runs.filter(run => !run.isEmoji);
+  const emojiRuns = runs.filter(run => run.isEmoji && op.drawsEmoji);
+  if (letterRuns.length + emojiRuns.length === 0) {
+    return;
+  }
+
+  function paintRun(run: ParagraphRun): void {
+    const color = run.isEmoji || op.gradient ? OPAQUE_WHITE : op.color;
+    const {paragraph, origin} = store.getParagraph(
+      run,
+      color,
+      run.isEmoji ? 0 : op.strokeWidth,
+    );
+    const scale = run.line.fontSize / SHAPING_SIZE;
+    canvas.save();
+    canvas.concat(
+      createPlacementMatrix(run.left, run.line.baseline, scale, scale, 0),
+    );
+    paragraph.paint(canvas, -origin.x, -origin.y);
+    canvas.restore();
+  }
+
+  const opacity = Math.min(1, op.opacity) * groupOpacity;
+  const needsLayer = opacity < 1 || op.blurSigma > 0 || op.gradient !== null;
+  if (needsLayer) {
+    saveBoundedLayer(
+      canvas,
+      getLocalBounds(op),
+      opacity,
+      op.blurSigma,
+      resources,
+    );
+  }
+  letterRuns.forEach(paintRun);
+  if (op.gradient) {
+    const paint = resources.createPaint();
+    paint.setShader(createGradientShader(op.gradient, resources));
+    paint.setBlendMode(BlendMode.SrcIn);
+    canvas.drawPaint(paint);
+  }
+  emojiRuns.forEach(paintRun);
+  if (needsLayer) {
+    canvas.restore();
+  }
+}
