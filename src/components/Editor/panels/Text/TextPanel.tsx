@@ -1,58 +1,60 @@
-import type {ReactElement} from 'react';
-import {PanelBody, PanelInset} from '@/components/Editor/panels/PanelBody';
-import {PanelPrompt} from '@/components/Editor/panels/PanelPrompt';
-import {Button} from '@/components/ui/Button';
-import {LabeledSlider} from '@/components/ui/LabeledSlider';
-import {setPayloadFields} from '@/engine/edits/update';
-import type {TextProps} from '@/engine/film/payloads/text';
-import {DEFAULT_TEXT_PROPS, resolveTextProps} from '@/engine/text/textProps';
-import {useEditorSession} from '@/hooks/editor/useEditorSession';
+import {useState, type ReactElement} from 'react';
+import {TEXT_FAMILIES} from '@/data/textPresets';
+import {findTextPreset} from '@/engine/text/presets';
 import {useSelectedClip} from '@/hooks/editor/useSelection';
 import {useTextEditing} from '@/hooks/editor/useTextEditing';
+import {PresetBrowser} from './PresetBrowser';
+import {TextInspector} from './TextInspector';
 
+/** The presets, opened from the inspector of one clip. Selecting another clip closes them. */
+interface Browsing {
+  clipId: string;
+  purpose: 'add' | 'change';
+}
+
+/** The inspector of the selected text, or else the presets. */
 export function TextPanel(): ReactElement {
-  const {previewEdit, commitDraft} =
-    useEditorSession().documentStore.getState();
-  const {addPlainText, editWords} = useTextEditing();
-  const clip = useSelectedClip();
-  if (clip?.kind !== 'text') {
+  const {addPlainText, addPreset, changePreset} = useTextEditing();
+  const selectedClip = useSelectedClip();
+  const [familyId, setFamilyId] = useState(TEXT_FAMILIES[0].id);
+  const [browsing, setBrowsing] = useState<Browsing | null>(null);
+  const clip = selectedClip?.kind === 'text' ? selectedClip : undefined;
+  const preset = findTextPreset(clip?.payload.presetId);
+  if (browsing && browsing.clipId !== clip?.id) {
+    setBrowsing(null);
+  }
+
+  if (clip && !browsing) {
     return (
-      <PanelPrompt icon="type" message="Put a title at the playhead.">
-        <Button
-          isCompact
-          variant="secondary"
-          icon="plus"
-          label="Add text"
-          onPress={addPlainText}
-        />
-      </PanelPrompt>
+      <TextInspector
+        clip={clip}
+        onAddText={() => setBrowsing({clipId: clip.id, purpose: 'add'})}
+        onChangePreset={() => {
+          setFamilyId(preset?.family ?? familyId);
+          setBrowsing({clipId: clip.id, purpose: 'change'});
+        }}
+      />
     );
   }
-  const props = resolveTextProps(clip.payload);
-  return (
-    <PanelBody>
-      <PanelInset>
-        <Button
-          isCompact
-          variant="secondary"
-          icon="edit-2"
-          label="Edit words"
-          onPress={() => editWords(clip.id, props.text)}
-        />
-        <LabeledSlider
-          label="Size"
-          min={24}
-          max={600}
-          value={props.sizePt}
-          defaultValue={DEFAULT_TEXT_PROPS.sizePt}
-          onChange={sizePt =>
-            previewEdit(project =>
-              setPayloadFields<TextProps>(project, clip.id, {sizePt}),
-            )
-          }
-          onCommit={commitDraft}
-        />
-      </PanelInset>
-    </PanelBody>
+  const sharedProps = {
+    familyId,
+    onSelectFamily: setFamilyId,
+    onBack: clip && (() => setBrowsing(null)),
+  };
+  return clip && browsing?.purpose === 'change' ? (
+    <PresetBrowser
+      {...sharedProps}
+      plainLabel="None"
+      plainIcon="slash"
+      selectedId={preset?.id}
+      onSelect={presetId => changePreset(clip.id, presetId)}
+    />
+  ) : (
+    <PresetBrowser
+      {...sharedProps}
+      plainLabel="Plain"
+      plainIcon="plus"
+      onSelect={presetId => (presetId ? addPreset(presetId) : addPlainText())}
+    />
   );
 }
