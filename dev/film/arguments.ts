@@ -7,6 +7,8 @@ export interface FilmCommand {
   run(args: string[]): Promise<void>;
 }
 
+export const numberSchema = z.coerce.number<string | undefined>();
+
 /** Parses `--name value` options with `schema`, and checks the number of positional arguments. */
 export function parseCommandLine<Schema extends z.ZodObject>(
   args: string[],

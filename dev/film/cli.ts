@@ -1,4 +1,5 @@
 import type {FilmCommand} from './arguments';
+import {catalogCommand, sheetCommand} from './catalogCommands';
 import {
   exportCommand,
   framesCommand,
@@ -11,6 +12,8 @@ const COMMANDS = new Map<string, FilmCommand>([
   ['frames', framesCommand],
   ['export', exportCommand],
   ['repack', repackCommand],
+  ['catalog', catalogCommand],
+  ['sheet', sheetCommand],
 ]);
 
 async function main([commandName, ...args]: string[]): Promise<void> {

@@ -5,15 +5,18 @@ import {ASPECTS, FRAME_RATES, LIMITS} from '@/engine/film/constants';
 import {RESOLUTIONS} from '@/services/export/exportFormat';
 import {withHarness, type Harness} from '../browser/Harness';
 import type * as FilmModule from '../harness/commands/film';
-import {assertIsFile, parseCommandLine, type FilmCommand} from './arguments';
+import {
+  assertIsFile,
+  numberSchema,
+  parseCommandLine,
+  type FilmCommand,
+} from './arguments';
 
 interface OpenedPackage {
   harness: Harness;
   film: typeof FilmModule;
   projectId: string;
 }
-
-const numberSchema = z.coerce.number<string | undefined>();
 
 function withOpenedPackage<Result>(
   packagePath: string,
