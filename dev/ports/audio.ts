@@ -15,6 +15,7 @@ import type {AudioOutput, AudioPort} from '@/services/ports/media';
 import {withPortErrors} from './errors';
 import {getOriginSeconds, withInput} from './mediaInput';
 import {openWritable} from './opfs';
+import {stretchPcm} from './stretchPcm';
 
 /** The time that the audio thread needs to pick up a newly scheduled buffer. */
 const SCHEDULING_LEAD_SECONDS = 0.02;
@@ -104,6 +105,7 @@ function openOutput(): AudioOutput {
 
 export const audio = withPortErrors<AudioPort>({
   openOutput,
+  stretchPcm,
   extractPcm: (path, pcmPath) =>
     withInput(path, async input => {
       const writable = await openWritable(pcmPath);

@@ -1,8 +1,14 @@
+import {imageSize} from 'image-size';
+import {LIMITS} from '@/engine/film/constants';
+import type {Size} from '@/engine/geometry/rect';
 import {createImageFrame} from '@/engine/render/shaders';
 import {AlphaType, ColorType} from '@/engine/render/skiaEnums';
 import type {SkiaApi, SourceFrame} from '@/engine/render/types';
 import {decodeHeic} from './heic';
 import {readHeaderText} from './readHeaderText';
+
+/** A JPEG states its size after its metadata, which can hold previews and depth maps. */
+const MAX_HEADER_BYTE_COUNT = 8 * 1024 * 1024;
 
 /** A PNG with no colour profile is taken as sRGB whatever its gAMA chunk says, as in ffmpeg. */
 async function isUntaggedPng(file: File): Promise<boolean> {
@@ -16,6 +22,28 @@ export async function decodeBitmap(file: File): Promise<ImageBitmap | null> {
   return createImageBitmap((await decodeHeic(file)) ?? file, {
     colorSpaceConversion,
   }).catch(() => null);
+}
+
+async function readDeclaredSize(file: File): Promise<Size | null> {
+  const header = await file.slice(0, MAX_HEADER_BYTE_COUNT).arrayBuffer();
+  try {
+    const {width, height} = imageSize(new Uint8Array(header));
+    return {width, height};
+  } catch {
+    return null;
+  }
+}
+
+/** Returns the upright size, or null for a file that is not a picture. An oversized picture is not decoded. */
+export async function measureImage(file: File): Promise<Size | null> {
+  const declared = await readDeclaredSize(file);
+  if (declared && declared.width * declared.height > LIMITS.imagePixelCount) {
+    return declared;
+  }
+  const bitmap = await decodeBitmap(file);
+  const size = bitmap && {width: bitmap.width, height: bitmap.height};
+  bitmap?.close();
+  return size;
 }
 
 /** Filtering unpremultiplied texels would give transparent edges a dark rim. */

@@ -2,7 +2,7 @@ import type {Input, InputTrack} from 'mediabunny';
 import type {SkiaApi} from '@/engine/render/types';
 import type {DecoderPort, MediaInfo} from '@/services/ports/media';
 import {PortError} from '@/services/ports/PortError';
-import {createBitmapFrame, decodeBitmap} from './bitmaps';
+import {createBitmapFrame, decodeBitmap, measureImage} from './bitmaps';
 import {withPortErrors} from './errors';
 import {getOriginSeconds, openInput, withInput} from './mediaInput';
 import {openFile} from './opfs';
@@ -46,13 +46,10 @@ async function probeTracks(input: Input): Promise<MediaInfo> {
 export function createDecoder(skia: SkiaApi): DecoderPort {
   return withPortErrors<DecoderPort>({
     async probeMedia(path) {
-      const bitmap = await decodeBitmap(await openFile(path));
-      if (!bitmap) {
-        return withInput(path, probeTracks).catch(rejectAsUnsupported);
-      }
-      const {width, height} = bitmap;
-      bitmap.close();
-      return {type: 'image', width, height, durationUs: null, hasAudio: false};
+      const size = await measureImage(await openFile(path));
+      return size
+        ? {type: 'image', ...size, durationUs: null, hasAudio: false}
+        : withInput(path, probeTracks).catch(rejectAsUnsupported);
     },
 
     async decodeImage(path, maxSide) {

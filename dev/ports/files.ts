@@ -1,15 +1,23 @@
+import {transfer, wrap} from 'comlink';
 import {createSHA256} from 'hash-wasm';
 import type {FilesPort} from '@/services/ports/storage';
+import {TaskQueue} from '@/utils/TaskQueue';
 import {simulation} from '../simulation';
+import type {appendInPlace} from './appendWorker';
 import {withPortErrors} from './errors';
 import {
   getDirectoryHandle,
   getFileHandle,
+  getWritableFileHandle,
   openFile,
-  openWritable,
   resolveParent,
   writeBlob,
 } from './opfs';
+
+const appendQueue = new TaskQueue();
+const appendInWorker = wrap<typeof appendInPlace>(
+  new Worker(new URL('./appendWorker.ts', import.meta.url), {type: 'module'}),
+);
 
 interface MovableFileHandle extends FileSystemFileHandle {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -89,11 +97,14 @@ export const files = withPortErrors<FilesPort>({
         .arrayBuffer(),
     ),
 
-  async appendBytes(path, bytes) {
-    const writable = await openWritable(path, true);
-    await writable.seek((await openFile(path)).size);
-    await writable.write(bytes as Uint8Array<ArrayBuffer>);
-    await writable.close();
+  appendBytes(path, bytes) {
+    const copy = bytes.slice();
+    return appendQueue.runTask(async () =>
+      appendInWorker(
+        await getWritableFileHandle(path),
+        transfer(copy, [copy.buffer]),
+      ),
+    );
   },
 
   async getFreeBytes() {

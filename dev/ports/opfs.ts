@@ -36,14 +36,19 @@ export async function openFile(path: string): Promise<File> {
   return (await getFileHandle(path)).getFile();
 }
 
-export async function openWritable(
+export async function getWritableFileHandle(
   path: string,
-  keepExistingData = false,
-): Promise<FileSystemWritableFileStream> {
+): Promise<FileSystemFileHandle> {
   if (simulation.getState().isStorageFull) {
     throw new PortError('noSpace', `no space left to write ${path}`);
   }
-  return (await getFileHandle(path, true)).createWritable({keepExistingData});
+  return getFileHandle(path, true);
+}
+
+export async function openWritable(
+  path: string,
+): Promise<FileSystemWritableFileStream> {
+  return (await getWritableFileHandle(path)).createWritable();
 }
 
 export async function writeBlob(path: string, blob: Blob): Promise<void> {
