@@ -155,6 +155,10 @@ module.exports = {
     {files: ['App.tsx', 'src/**'], rules: RUNTIME_RULES},
     restrictImports(['App.tsx'], APP_PATTERNS),
     restrictImports(['src/native/**', 'src/storage/**'], [NO_DEV_CODE]),
+    {
+      ...restrictImports(['dev/**'], [NO_DEVICE_CODE]),
+      excludedFiles: ['dev/contract/phone/**'],
+    },
     ...LAYERS.map((layer, index) =>
       restrictDirectory(layer, LAYERS.slice(0, index)),
     ),
