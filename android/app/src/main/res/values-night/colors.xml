@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#000000</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#FFFFFF</color>
+</resources>
