@@ -6,7 +6,6 @@ interface Coordinates {
 export const EMPTY_PATH = '';
 
 export function createLinePath(points: readonly Coordinates[]): string {
-  'worklet';
   return points
     .map(
       ({x, y}, index) =>
@@ -19,7 +18,6 @@ export function createCirclesPath(
   centers: readonly Coordinates[],
   radius: number,
 ): string {
-  'worklet';
   const arc = `a${radius} ${radius} 0 1 0`;
   return centers
     .map(

@@ -47,7 +47,8 @@ export function SliderLabels({
       {labelText}
       <View style={styles.slider}>{children}</View>
       <PressableView
-        aria-label={`Type ${label}`}
+        aria-label={`${label}, ${valueText}`}
+        accessibilityHint="Opens the keyboard"
         onPress={onValuePress}
         style={styles.valueTarget}>
         <View style={[styles.valueField, {backgroundColor: colors.raised}]}>

@@ -1,6 +1,7 @@
 import type {Aspect} from '@/engine/film/constants';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Clip, Project} from '@/engine/film/model';
+import {mapProperty} from './mapProperty';
 
 /** Changes the ratio. Positions scale with the frame, so that no layer is left outside it. */
 export function setAspect(project: Project, aspect: Aspect): Project {
@@ -9,23 +10,12 @@ export function setAspect(project: Project, aspect: Aspect): Project {
   }
   const from = getFrameSize(project.aspect);
   const to = getFrameSize(aspect);
-
-  function convertValue(property: string, value: number): number {
-    if (property === 'posX') {
-      return (value * to.width) / from.width;
-    }
-    return property === 'posY' ? (value * to.height) / from.height : value;
-  }
-
-  const convertClip = (clip: Clip): Clip => ({
-    ...clip,
-    posX: convertValue('posX', clip.posX),
-    posY: convertValue('posY', clip.posY),
-    keyframes: clip.keyframes.map(keyframe => ({
-      ...keyframe,
-      value: convertValue(keyframe.property, keyframe.value),
-    })),
-  });
+  const convertClip = (clip: Clip): Clip =>
+    mapProperty(
+      mapProperty(clip, 'posX', x => (x * to.width) / from.width),
+      'posY',
+      y => (y * to.height) / from.height,
+    );
   return {
     ...project,
     aspect,

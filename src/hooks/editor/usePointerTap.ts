@@ -17,6 +17,9 @@ export function usePointerTap(
       isMultiTouch.current = numberOfTouches > 1;
       onTouchDown?.();
     },
+    onTouchesMove: ({numberOfTouches}) => {
+      isMultiTouch.current ||= numberOfTouches > 1;
+    },
     onActivate: ({x, y}) => {
       if (!isMultiTouch.current) {
         onTap({x, y});

@@ -17,6 +17,8 @@ export class PreviewLoop {
   private readonly governor = new ResolutionGovernor();
   private pendingRequest: PreviewRequest | null = null;
   private runningLoop: Promise<void> | null = null;
+  /** The largest canvas so far. Decoding at that size lets a panel open without reopening decoders. */
+  private decodeShortSide = 0;
 
   constructor(
     private readonly renderer: Renderer,
@@ -35,6 +37,7 @@ export class PreviewLoop {
   async suspend(): Promise<void> {
     this.pendingRequest = null;
     await this.runningLoop;
+    this.decodeShortSide = 0;
     await this.renderer.closeDecoders();
   }
 
@@ -58,9 +61,10 @@ export class PreviewLoop {
       project.aspect,
       Math.ceil(fullShortSide * (isPlaying ? this.governor.getScale() : 1)),
     );
+    this.decodeShortSide = Math.max(this.decodeShortSide, fullShortSide);
     const options = {
       looksAhead: isPlaying,
-      decodeScale: fullShortSide / PROJECT_SHORT_SIDE,
+      decodeScale: this.decodeShortSide / PROJECT_SHORT_SIDE,
     };
     const startedAtMs = Date.now();
     await this.swapChain.drawAndPresent(size, surface =>

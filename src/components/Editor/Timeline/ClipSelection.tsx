@@ -108,7 +108,8 @@ export function ClipSelection({
         testID="clip-selection"
         span={getClipSpan(clip)}
         draftKey={getDraftKey('clip', clip.id)}
-        bounds={frameWindow}>
+        bounds={frameWindow}
+        style={styles.frame}>
         <View
           style={[
             styles.outline,
@@ -132,9 +133,9 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     zIndex: 2,
-    pointerEvents: 'none',
   },
-  outline: {flex: 1, borderWidth: 2},
+  frame: {pointerEvents: 'box-none'},
+  outline: {flex: 1, borderWidth: 2, pointerEvents: 'none'},
   lockedOutline: {borderRadius: RADIUS.clip},
   handle: {
     position: 'absolute',

@@ -46,6 +46,7 @@ export const ClipView = memo(function ClipBlock(
       {...getButtonRoleProps(`${name}, ${start} to ${end}`, () =>
         selectClip(clip.id),
       )}
+      accessibilityState={{selected: props.isSelected}}
       span={span}
       draftKey={getDraftKey('clip', clip.id)}
       bounds={frameWindow}

@@ -33,6 +33,7 @@ export function LaneHeader({
   return (
     <View
       {...getButtonRoleProps(label, () => setSelection({type: 'lane', id}))}
+      accessibilityState={{selected: isSelected}}
       style={[styles.header, {backgroundColor: colors.surface}]}>
       <View
         style={[

@@ -58,6 +58,9 @@ export function useLayerOutlines(
     let latestRequest = 0;
     async function updateOutlines(): Promise<void> {
       const request = ++latestRequest;
+      if (player.isPlaying() && measurable.current?.layers.length === 0) {
+        return;
+      }
       const project = getShownProject(documentStore.getState());
       // Playback shows no selection, and a touch on the canvas pauses it.
       const layers = player.isPlaying()

@@ -26,6 +26,8 @@ export interface TimelineValues {
   pointsPerFrame: SharedValue<number>;
   /** The gesture that has claimed the current touch. */
   touchOwner: SharedValue<TouchOwner | null>;
+  /** The row on which the latest touch began. */
+  touchedRow: SharedValue<number>;
   snapFrame: SharedValue<number | null>;
   lift: SharedValue<Lift | null>;
   /** The spans that the draft changes, by `getDraftKey`. */
@@ -38,6 +40,7 @@ export function useCreatedTimelineValues(fps: number): TimelineValues {
     scrollY: useSharedValue(0),
     pointsPerFrame: useSharedValue(INITIAL_POINTS_PER_SECOND / fps),
     touchOwner: useSharedValue<TouchOwner | null>(null),
+    touchedRow: useSharedValue(-1),
     snapFrame: useSharedValue<number | null>(null),
     lift: useSharedValue<Lift | null>(null),
     draftSpans: useSharedValue({}),

@@ -10,7 +10,7 @@ import {useDocument} from '@/hooks/editor/useEditorSession';
 import {TOUCH_SLOP_PT} from '@/hooks/editor/usePointerDrag';
 import {clamp} from '@/utils/math';
 import {findClipHandle, type ClipHandle} from './handles';
-import type {TimelineLayout} from './timelineLayout';
+import {getRowAtY, type TimelineLayout} from './timelineLayout';
 import {useScrubFrame} from './useScrubFrame';
 
 /** A slower release has no momentum, so that a careful scrub stays where it was left. */
@@ -40,6 +40,7 @@ export function useScrollGesture(
       settleOnFrame();
       cancelAnimation(scrollY);
       origin.set({x, y});
+      values.touchedRow.set(Math.floor(getRowAtY(scrollY.get(), y)));
       touchOwner.set(
         findClipHandle(handles, values, width, {x, y}) ? 'edit' : null,
       );

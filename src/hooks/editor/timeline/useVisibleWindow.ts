@@ -59,21 +59,24 @@ export function useFrameWindow({
   }, [position, width]);
 }
 
-/** The indexes of the rows on or near the screen, and of the selected row, which a drag can bring there. */
+/**
+ * The indexes of the rows on or near the screen. The selected row stays because a drag can
+ * bring it there, and the touched one because unmounting a touch's target ends the touch.
+ */
 export function useVisibleRows({
   values,
   size,
   rows,
   selectedRow,
 }: TimelineLayout): number[] {
-  const {scrollY} = values;
-  const [page, setPage] = useState(0);
+  const {scrollY, touchedRow} = values;
+  const [{page, heldRow}, setPosition] = useState({page: 0, heldRow: -1});
 
   useAnimatedReaction(
     () => Math.round(scrollY.get() / (ROWS_PER_PAGE * ROW_HEIGHT_PT)),
     (current, previous) => {
       if (current !== previous) {
-        scheduleOnRN(setPage, current);
+        scheduleOnRN(setPosition, {page: current, heldRow: touchedRow.get()});
       }
     },
   );
@@ -81,6 +84,9 @@ export function useVisibleRows({
   const firstRow = (page - 1) * ROWS_PER_PAGE;
   const endRow = (page + 1) * ROWS_PER_PAGE + size.height / ROW_HEIGHT_PT;
   return [...rows.keys()].filter(
-    row => row === selectedRow || (row >= firstRow && row < endRow),
+    row =>
+      row === selectedRow ||
+      row === heldRow ||
+      (row >= firstRow && row < endRow),
   );
 }

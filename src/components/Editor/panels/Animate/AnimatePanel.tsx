@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {KeyframeControls} from '@/components/Editor/panels/KeyframeControls';
-import {PanelInset} from '@/components/Editor/panels/PanelBody';
+import {PanelBody, PanelInset} from '@/components/Editor/panels/PanelBody';
 import {PropertySlider} from '@/components/Editor/panels/PropertySlider';
 import {SelectLayerPrompt} from '@/components/Editor/panels/SelectLayerPrompt';
 import {AppText} from '@/components/ui/AppText';
@@ -23,7 +23,7 @@ import {framesToMs} from '@/engine/film/time';
 import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
 import {useSelectedClip} from '@/hooks/editor/useSelection';
 import {useSettledFrame} from '@/hooks/editor/useSettledFrame';
-import {SPACING, TOUCH_TARGET_PT} from '@/theme/metrics';
+import {SPACING} from '@/theme/metrics';
 import {formatTimecode} from '@/utils/format';
 import {CurveEditor} from './CurveEditor';
 import {PROPERTY_GROUPS} from './propertyGroups';
@@ -46,9 +46,7 @@ function describeSegment(
   fps: number,
 ): string {
   if (!segment?.right) {
-    return segment
-      ? 'Scrub, then change the value'
-      : 'Set a keyframe to animate';
+    return segment ? 'Scrub, then edit the value' : 'Set a keyframe to animate';
   }
   const [start, end] = [segment.left, segment.right].map(({frame}) =>
     formatTimecode(framesToMs(Math.max(0, clip.startFrame + frame), fps)),
@@ -104,7 +102,7 @@ export function AnimatePanel(): ReactElement {
     );
   }
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.body}>
+    <PanelBody>
       <ChipRow
         role="tab"
         label="Property"
@@ -154,15 +152,13 @@ export function AnimatePanel(): ReactElement {
           onSelect={easing => commitEdit(createEasingEdit(easing))}
         />
       </PanelInset>
-    </ScrollView>
+    </PanelBody>
   );
 }
 
 const styles = StyleSheet.create({
-  // Five rows need all of a short screen's panel, so the spacing is whatever remains.
-  body: {flexGrow: 1, justifyContent: 'space-evenly'},
   sliders: {
-    minHeight: 2 * TOUCH_TARGET_PT,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
