@@ -15,6 +15,7 @@ import {
   setCrop,
   setFraming,
 } from '@/engine/edits/media';
+import {createMaskSettings, setMask} from '@/engine/edits/masks';
 import {closeGap, moveClip, moveClipToNewLane} from '@/engine/edits/move';
 import {deleteClip, deleteLane} from '@/engine/edits/remove';
 import {putInSequence} from '@/engine/edits/sequence';
@@ -80,6 +81,13 @@ const EDITS = {
   setEasing: editClip((clip, {pick, frame}) =>
     setSegmentEasing(clip, PROPERTIES, frame, {easing: pick(EASINGS)}),
   ),
+  setMask: (film, {clipId, otherClipId, pick}) =>
+    setMask(
+      film,
+      clipId,
+      pick(['clip', 'lane']),
+      createMaskSettings(otherClipId),
+    ),
   moveLane: (film, {laneId, laneIndex}) => moveLane(film, laneId, laneIndex),
   lockLane: (film, {laneId}) => toggleLaneFlag(film, laneId, 'locked'),
   hideLane: (film, {laneId}) => toggleLaneFlag(film, laneId, 'hidden'),

@@ -1,7 +1,12 @@
 import {expect} from '@playwright/test';
 import path from 'node:path';
 import {getFixturePath} from '../../helpers/films';
-import {decodePng, getMaxError} from '../../helpers/pixels';
+import {
+  decodePng,
+  getColorDistance,
+  getMaxError,
+  samplePixel,
+} from '../../helpers/pixels';
 import {scrubTo} from './timelineDriver';
 
 const SLIDER_THUMB_RADIUS_PT = 10;
@@ -27,6 +32,10 @@ export class AppDriver {
     await this.page.addStyleTag({content: UNSCROLLABLE_TIMELINE_CSS});
   }
 
+  getHapticTickCount() {
+    return this.page.evaluate(() => window.hapticTickCount);
+  }
+
   getControl(role, name) {
     return this.page.getByRole(role, {name, exact: true});
   }
@@ -41,6 +50,18 @@ export class AppDriver {
 
   async tapRadio(name) {
     await this.getControl('radio', name).tap();
+  }
+
+  async tapSwitch(name) {
+    await this.getControl('switch', name).tap();
+  }
+
+  /** Stores settings for the next launch. */
+  async storeSettings(settings) {
+    await this.page.addInitScript(
+      json => localStorage.setItem('settings', json),
+      JSON.stringify(settings),
+    );
   }
 
   /** Opens a tab's panel, unless it is open already. */
@@ -116,16 +137,33 @@ export class AppDriver {
     await scrubTo(this, seconds);
   }
 
-  /** A screenshot of the film's picture, without the selection and guides, once it has stopped changing. */
+  /** A screenshot of the film's picture, without the selection and guides. */
+  async screenshotCanvas() {
+    return decodePng(
+      await this.page
+        .getByTestId('canvas')
+        .screenshot({style: HIDDEN_OVERLAY_CSS}),
+    );
+  }
+
+  /** Waits until the canvas has `expectedColor` at fractions of its width and height. */
+  async expectCanvasColor(xFraction, yFraction, expectedColor, tolerance = 4) {
+    await expect
+      .poll(async () =>
+        getColorDistance(
+          samplePixel(await this.screenshotCanvas(), xFraction, yFraction),
+          expectedColor,
+        ),
+      )
+      .toBeLessThanOrEqual(tolerance);
+  }
+
+  /** A screenshot of the canvas once it has stopped changing. */
   async captureCanvas() {
     let previous;
     for (;;) {
       await this.page.waitForTimeout(250);
-      const image = decodePng(
-        await this.page
-          .getByTestId('canvas')
-          .screenshot({style: HIDDEN_OVERLAY_CSS}),
-      );
+      const image = await this.screenshotCanvas();
       if (
         previous?.data.length === image.data.length &&
         getMaxError(previous, image) === 0

@@ -1,4 +1,5 @@
 const STEP_COUNT = 10;
+const FLING_STEP_SECONDS = 0.012;
 /** Long enough for a gesture recognizer to see no velocity at the release. */
 const REST_MS = 150;
 
@@ -32,7 +33,7 @@ export class Touchscreen {
     }
   }
 
-  /** With `restMs` 0 the gesture ends as a fling. */
+  /** A gesture with no momentum can pass 0 as `restMs`. */
   async releasePoints(restMs = REST_MS) {
     await this.page.waitForTimeout(restMs);
     await this.dispatchEvent('touchEnd', []);
@@ -51,10 +52,26 @@ export class Touchscreen {
     );
   }
 
-  async dispatchEvent(type, points) {
+  /** A drag released at speed. Its events carry their own times, so the speed does not depend on the machine. */
+  async flingBy({x, y}, deltaX) {
+    const startSeconds = Date.now() / 1000;
+    const getTime = step => startSeconds + step * FLING_STEP_SECONDS;
+    await this.dispatchEvent('touchStart', [{x, y}], startSeconds);
+    for (let step = 1; step <= STEP_COUNT; step++) {
+      await this.dispatchEvent(
+        'touchMove',
+        [{x: x + (deltaX * step) / STEP_COUNT, y}],
+        getTime(step),
+      );
+    }
+    await this.dispatchEvent('touchEnd', [], getTime(STEP_COUNT));
+  }
+
+  async dispatchEvent(type, points, timestamp) {
     this.points = points;
     await this.session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp,
       touchPoints: points.map((point, id) => ({...point, id})),
     });
   }

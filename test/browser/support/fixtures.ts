@@ -19,6 +19,10 @@ export const test = baseTest.extend({
   },
 
   async app({page, context, harness}, provide) {
+    await page.addInitScript(() => {
+      window.hapticTickCount = 0;
+      navigator.vibrate = () => window.hapticTickCount++;
+    });
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
     await provide(
