@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {
   usePanGesture,
   type PanGesture,
@@ -35,6 +35,9 @@ export function usePointerDrag(
     session.current = null;
     origin.current = null;
   }
+
+  // A view that unmounts during a drag gets no final event.
+  useEffect(() => finishDrag, []);
 
   return usePanGesture({
     minDistance: activation.minDistance,

@@ -4,6 +4,7 @@ import {describeClip} from '@/components/Editor/clipLabels';
 import type {Clip} from '@/engine/film/model';
 import {findById} from '@/engine/film/queries';
 import {framesToMs} from '@/engine/film/time';
+import {MIN_CLIP_WIDTH_PT} from '@/hooks/editor/timeline/timelineMetrics';
 import {getClipSpan, getDraftKey} from '@/hooks/editor/timeline/useDraftSpans';
 import {useLiftStyle} from '@/hooks/editor/timeline/useLiftStyle';
 import type {FrameWindow} from '@/hooks/editor/timeline/useVisibleWindow';
@@ -16,6 +17,8 @@ import {getButtonRoleProps} from './buttonRole';
 import {ClipLabel} from './ClipLabel';
 import {Filmstrip} from './Filmstrip';
 import {SpanView} from './SpanView';
+
+const MIN_LABELED_WIDTH_PT = 24;
 
 interface ClipViewProps {
   clip: Clip;
@@ -35,6 +38,9 @@ export const ClipView = memo(function ClipBlock(
   const picture =
     clip.kind === 'media' ? findById(assets, clip.assetId) : undefined;
   const name = describeClip(clip, assets);
+  const hasLabel =
+    props.isSelected ||
+    clip.frameCount * frameWindow.pointsPerFrame >= MIN_LABELED_WIDTH_PT;
   const span = getClipSpan(clip);
   const [start, end] = [span.startFrame, span.endFrame].map(frame =>
     formatTimecode(framesToMs(frame, fps)),
@@ -59,11 +65,18 @@ export const ClipView = memo(function ClipBlock(
         liftStyle,
       ]}>
       {picture && <Filmstrip {...props} asset={picture} />}
-      <ClipLabel {...props} name={name} isOnPicture={picture !== undefined} />
+      {hasLabel && (
+        <ClipLabel {...props} name={name} isOnPicture={picture !== undefined} />
+      )}
     </SpanView>
   );
 });
 
 const styles = StyleSheet.create({
-  clip: {borderRightWidth: 1, borderRadius: RADIUS.clip, overflow: 'hidden'},
+  clip: {
+    minWidth: MIN_CLIP_WIDTH_PT,
+    borderRightWidth: 1,
+    borderRadius: RADIUS.clip,
+    overflow: 'hidden',
+  },
 });

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {findTransitionAtEdge} from '@/engine/edits/transitions';
-import type {Clip, Lane} from '@/engine/film/model';
-import {findById, findClipIndexAtOrBefore} from '@/engine/film/queries';
+import type {Lane} from '@/engine/film/model';
+import {findById} from '@/engine/film/queries';
+import {listMountedClips} from '@/hooks/editor/timeline/mountedClips';
 import {canAppendTo} from '@/hooks/editor/timeline/timelineLayout';
 import {
   CLIP_INSET_PT,
@@ -29,21 +30,6 @@ interface LaneRowProps {
   frameWindow: FrameWindow;
   isImporting: boolean;
   onAppend: (laneId: string) => void;
-}
-
-/** The clips in the window, and the selected one, which a drag can bring into it from anywhere. */
-function listMountedClips(
-  lane: Lane,
-  {startFrame, endFrame}: FrameWindow,
-  selectedClip: Clip | undefined,
-): Clip[] {
-  const clips = lane.clips.slice(
-    Math.max(0, findClipIndexAtOrBefore(lane, startFrame)),
-    findClipIndexAtOrBefore(lane, endFrame) + 1,
-  );
-  return selectedClip && !clips.includes(selectedClip)
-    ? [...clips, selectedClip]
-    : clips;
 }
 
 export function LaneRow({

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {KeyframeControls} from '@/components/Editor/panels/KeyframeControls';
-import {PanelBody, PanelInset} from '@/components/Editor/panels/PanelBody';
+import {PanelInset} from '@/components/Editor/panels/PanelBody';
 import {PropertySlider} from '@/components/Editor/panels/PropertySlider';
 import {SelectLayerPrompt} from '@/components/Editor/panels/SelectLayerPrompt';
 import {AppText} from '@/components/ui/AppText';
@@ -102,7 +102,7 @@ export function AnimatePanel(): ReactElement {
     );
   }
   return (
-    <PanelBody>
+    <ScrollView bounces={false} contentContainerStyle={styles.body}>
       <ChipRow
         role="tab"
         label="Property"
@@ -152,11 +152,13 @@ export function AnimatePanel(): ReactElement {
           onSelect={easing => commitEdit(createEasingEdit(easing))}
         />
       </PanelInset>
-    </PanelBody>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // No gaps, so that a short screen still shows the last row.
+  body: {flexGrow: 1, paddingBottom: SPACING.sm},
   sliders: {
     flexGrow: 1,
     justifyContent: 'center',
