@@ -107,13 +107,17 @@ test('the handles of the selection box scale and rotate', async ({
 });
 
 test.describe('the Animate panel', () => {
+  async function openAnimatePanel(app, fields) {
+    await openRectangle(app, fields);
+    await app.page.getByTestId('canvas').tap();
+    await app.openPanel('Animate');
+  }
+
   test('keys a dragged position, draws its path, and steps between its keyframes', async ({
     app,
     page,
   }) => {
-    await openRectangle(app);
-    await page.getByTestId('canvas').tap();
-    await app.openPanel('Animate');
+    await openAnimatePanel(app);
     await app.tapButton('Set keyframe');
     await app.scrubTo(2);
     await app.touch.dragBy(await getCenter(page.getByTestId('canvas')), 100);
@@ -136,9 +140,7 @@ test.describe('the Animate panel', () => {
     app,
     page,
   }) => {
-    await openRectangle(app);
-    await page.getByTestId('canvas').tap();
-    await app.openPanel('Animate');
+    await openAnimatePanel(app);
     await app.tapTab('Scale');
     await app.tapButton('Scale, 100%');
     const field = app.getControl('textbox', 'Scale (%)');
@@ -155,11 +157,9 @@ test.describe('the Animate panel', () => {
     app,
     page,
   }) => {
-    await openRectangle(app, {
+    await openAnimatePanel(app, {
       keyframes: buildKeyframes('posX', {0: 0, 60: 500}),
     });
-    await page.getByTestId('canvas').tap();
-    await app.openPanel('Animate');
     await app.scrubTo(1);
     await app.tapRadio('Hold');
     await expectRectangle(app, {x: 0});
