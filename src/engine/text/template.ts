@@ -39,7 +39,7 @@ const paintFields = {
 };
 
 /** One drawing of the letters. */
-const passSchema = motionSchema.extend({
+export const passSchema = motionSchema.extend({
   ...paintFields,
   sweep: sweepSchema.optional(),
   copies: z.union([z.int().positive(), z.literal('solid')]).default(1),

@@ -23,8 +23,8 @@ import {
 import {createGradientFill, createSweepFill} from './gradients';
 import {evaluatePiece, type PieceState, type TextState} from './pieceState';
 
-/** The copies of a solid pass lie at most this many output pixels apart, within the limits below. */
-const SOLID_SPACING_PX = 1.5;
+/** A solid's copies grow with the square root of its depth on screen: 1 px apart at 7 px, 3 px apart at 60 px. */
+const SOLID_COPIES_PER_ROOT_PX = 2.6;
 const MAX_SOLID_COPY_COUNT = 40;
 const MAX_SOLID_OP_COUNT = 480;
 /** A soft pass ignores its piece's mask, and fades out over this distance from rest instead. */
@@ -193,7 +193,7 @@ class PassAnimator {
       MAX_SOLID_COPY_COUNT,
     );
     const count = clamp(
-      (Math.max(...distances) * pixelScale) / SOLID_SPACING_PX,
+      Math.sqrt(Math.max(...distances) * pixelScale) * SOLID_COPIES_PER_ROOT_PX,
       1,
       maxCount,
     );
@@ -241,7 +241,7 @@ class PassAnimator {
       opacity,
       strokeWidth: this.pass.stroke * em,
       blurSigma: blur > 0 ? blur * em : 0,
-      drawsEmoji: this.isFace,
+      isFace: this.isFace,
     });
   }
 }

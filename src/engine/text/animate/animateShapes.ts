@@ -96,7 +96,7 @@ export function animateShapes(
       opacity,
       strokeWidth,
       blurSigma: Math.max(0, pose.blur) * em,
-      drawsEmoji: false,
+      isFace: false,
     });
   }
 }

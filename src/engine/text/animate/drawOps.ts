@@ -52,7 +52,7 @@ export interface DrawOp {
   strokeWidth: number;
   blurSigma: number;
   /** Colour emoji keep their own colours, so only the face draws them. */
-  drawsEmoji: boolean;
+  isFace: boolean;
 }
 
 export function getLocalBounds({rect, strokeWidth, blurSigma}: DrawOp): Rect {

@@ -41,7 +41,7 @@ export function drawParagraphRuns(
   resources: RenderResources,
 ): void {
   const letterRuns = runs.filter(run => !run.isEmoji);
-  const emojiRuns = runs.filter(run => run.isEmoji && op.drawsEmoji);
+  const emojiRuns = runs.filter(run => run.isEmoji && op.isFace);
   if (letterRuns.length + emojiRuns.length === 0) {
     return;
   }
