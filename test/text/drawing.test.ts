@@ -64,6 +64,7 @@ test.each(FILM_FONTS.map(font => font.family))(
       .pushStyle({
         fontFamilies: [fontFamily],
         fontSize: 400,
+        fontFeatures: [{name: 'calt', value: 0}],
         color: skia.Color('white'),
       })
       .addText(text)

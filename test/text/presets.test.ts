@@ -285,13 +285,14 @@ test('every colour slot of every preset is drawn', async () => {
   expect(faults).toEqual([]);
 });
 
-test('with equal words, font and colours, any two presets differ in a fifth of their inked pixels', async () => {
+test('with equal words, font, size and colours, any two presets differ in a fifth of their inked pixels', async () => {
   const signatures = [];
   for (const {id} of TEXT_PRESETS) {
     const project = buildTitleFilm({
       presetId: id,
       text: 'NEW TITLE',
       fontFamily: 'Inter',
+      sizePt: 130,
       colors: Array(5).fill('#FFFFFF'),
     });
     const signature = new Uint8Array(MOMENTS_MS.length * 64 * 64);

@@ -75,7 +75,7 @@ const shapeSchema = motionSchema.extend({
     .enum(['text', 'line', 'word', 'lastWord', 'piece', 'current'])
     .default('text'),
   side: z
-    .enum(['around', 'top', 'bottom', 'middle', 'left', 'right'])
+    .enum(['around', 'circle', 'top', 'bottom', 'middle', 'left', 'right'])
     .default('around'),
   pad: pairSchema.default([0, 0]),
   size: z.number().positive().default(0.04),
@@ -106,6 +106,8 @@ const layoutSchema = z.strictObject({
   anchor: z
     .tuple([z.number().nullable(), z.number().nullable()])
     .default([null, null]),
+  /** Measures `fit` against the frame's central square. */
+  square: z.boolean().default(false),
   stack: z.boolean().default(false),
   justify: z.boolean().default(false),
   indent: z.number().nonnegative().default(0),
@@ -118,7 +120,7 @@ const pieceSchema = motionSchema.extend({
   by: z.enum(['letter', 'word', 'line']).optional(),
   pivot: pivotSchema,
   pivotOn: z.enum(['piece', 'text']).default('piece'),
-  mask: z.enum(['piece', 'line', 'text']).optional(),
+  mask: z.enum(['piece', 'line']).optional(),
   bands: z
     .strictObject({
       rows: z.int().positive().default(1),

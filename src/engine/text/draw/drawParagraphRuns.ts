@@ -1,35 +1,14 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
 import {createPlacementMatrix} from '@/engine/geometry/matrix3';
-import type {Rect} from '@/engine/geometry/rect';
 import type {RenderResources} from '@/engine/render/RenderResources';
-import {BlendMode, TileMode} from '@/engine/render/skiaEnums';
+import {BlendMode} from '@/engine/render/skiaEnums';
 import {getLocalBounds, type DrawOp} from '@/engine/text/animate/drawOps';
 import {SHAPING_SIZE} from '@/engine/text/FontRegistry';
 import type {GlyphStore, ParagraphRun} from '@/engine/text/layout/GlyphStore';
+import {saveBoundedLayer} from './saveBoundedLayer';
 import {createGradientShader} from './TextPaint';
 
 const OPAQUE_WHITE = Float32Array.of(1, 1, 1, 1);
-
-export function saveBoundedLayer(
-  canvas: SkCanvas,
-  {x, y, width, height}: Rect,
-  opacity: number,
-  blurSigma: number,
-  resources: RenderResources,
-): void {
-  const {skia} = resources;
-  const paint = resources.createPaint();
-  paint.setAlphaf(opacity);
-  if (blurSigma > 0) {
-    paint.setImageFilter(
-      resources.addToScope(
-        skia.ImageFilter.MakeBlur(blurSigma, blurSigma, TileMode.Decal, null),
-      ),
-    );
-  }
-  // The native `saveLayer` reads its bounds after freeing the copy that it makes of a plain object.
-  canvas.saveLayer(paint, skia.XYWHRect(x, y, width, height));
-}
 
 /** A paragraph's paint is fixed, so opacity, blur and gradients go through a layer of the op's size. */
 export function drawParagraphRuns(

@@ -17,7 +17,8 @@ import {
 import {IDENTITY_MATRIX} from '@/engine/text/motion/space';
 import type {TextScene} from '@/engine/text/scene/textScene';
 import {drawFigure} from './drawFigure';
-import {drawParagraphRuns, saveBoundedLayer} from './drawParagraphRuns';
+import {drawParagraphRuns} from './drawParagraphRuns';
+import {saveBoundedLayer} from './saveBoundedLayer';
 import {getTextPaint} from './TextPaint';
 
 /** Covers anti-aliasing and baseline snapping in a small preview, in project pixels. */

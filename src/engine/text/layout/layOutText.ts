@@ -182,8 +182,12 @@ export function layOutText(
 ): TextLayout {
   const {layout} = getTemplate(getTextLook(props));
   const hasPreset = findTextPreset(props.presetId) !== undefined;
+  const shortSide = Math.min(frameSize.width, frameSize.height);
+  const area = layout.square
+    ? {width: shortSide, height: shortSide}
+    : frameSize;
   const wrapWidth =
-    frameSize.width * (hasPreset ? layout.fit[0] : PLAIN_WRAP_FRACTION);
+    area.width * (hasPreset ? layout.fit[0] : PLAIN_WRAP_FRACTION);
   const paragraphs = measureParagraphs(
     props,
     layout,
@@ -192,7 +196,7 @@ export function layOutText(
   );
   const fontSize =
     props.sizePt *
-    (hasPreset ? findFitRatio(paragraphs, props, layout, frameSize) : 1);
+    (hasPreset ? findFitRatio(paragraphs, props, layout, area) : 1);
 
   const shapedLines = wrapParagraphs(
     paragraphs,

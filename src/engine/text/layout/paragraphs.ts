@@ -38,10 +38,10 @@ export function measureParagraphs(
     const override =
       texts.length > 1 && index === subtitleIndex ? subtitle : undefined;
     const style: LineStyle = {
-      familyStack: fonts.listFamilyStack(
-        override?.fontFamily ?? props.fontFamily,
-        text,
-      ),
+      // Skia caches a failed lookup, so a family is never named before it has loaded.
+      familyStack: fonts
+        .listFamilyStack(override?.fontFamily ?? props.fontFamily, text)
+        .filter(family => fonts.hasFamily(family)),
       isRtl: isRightToLeft(text),
       trackingEm: override?.tracking ?? props.trackingEm,
       cellEm: override ? 0 : cell,

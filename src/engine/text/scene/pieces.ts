@@ -154,9 +154,7 @@ export function createPieces(
     const margin = (MASK_MARGIN_EM + props.outlineEm) * line.fontSize;
     const cell = outsetRect({...line.ink, x: ink.x, width: ink.width}, margin);
     const maskArea =
-      mask === 'piece'
-        ? cell
-        : padRect(mask === 'line' ? line.ink : layout.ink, 4 * margin, margin);
+      mask === 'piece' ? cell : padRect(line.ink, 4 * margin, margin);
     const offsetX = getPointInRect(box).x - getPointInRect(layout.box).x;
     const cue = getLetterCue(letters[0], layout, props, template);
     const glyphs = store.createGlyphSet(letters);

@@ -54,13 +54,25 @@ function getCellBox({box, line}: Letter): Rect {
   return cellWidth > 0 ? padRect(box, (cellWidth - box.width) / 2, 0) : box;
 }
 
+/** The square of the circle through the corners of `rect`. */
+function circumscribeRect(rect: Rect): Rect {
+  const diameter = Math.hypot(rect.width, rect.height);
+  return padRect(
+    rect,
+    (diameter - rect.width) / 2,
+    (diameter - rect.height) / 2,
+  );
+}
+
 function placeRects(
   template: ShapeTemplate,
   box: Rect,
   em: number,
   alignFraction: number,
 ): Rect[] {
-  const area = padRect(box, template.pad[0] * em, template.pad[1] * em);
+  const paddedBox = padRect(box, template.pad[0] * em, template.pad[1] * em);
+  const area =
+    template.side === 'circle' ? circumscribeRect(paddedBox) : paddedBox;
   const size = template.size * em;
   const length = template.length && template.length * em;
   if (template.at) {
@@ -72,7 +84,7 @@ function placeRects(
       ),
     );
   }
-  if (template.side === 'around') {
+  if (template.side === 'around' || template.side === 'circle') {
     return [area];
   }
   if (template.side === 'left' || template.side === 'right') {
