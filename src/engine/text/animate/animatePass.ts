@@ -1,7 +1,6 @@
 import type {SkColor} from '@shopify/react-native-skia';
 import {transformPoint} from '@/engine/geometry/matrix3';
 import {getCorners} from '@/engine/geometry/rect';
-import type {Line} from '@/engine/text/layout/layOutText';
 import {evaluateMotion} from '@/engine/text/motion/evaluateMotion';
 import {NEUTRAL_POSE, type Pose} from '@/engine/text/motion/pose';
 import {
@@ -20,7 +19,7 @@ import {
   type DrawOp,
   type GradientFill,
 } from './drawOps';
-import {createGradientFill, createSweepFill} from './gradients';
+import {getLinePaint, type LinePaint} from './linePaint';
 import {evaluatePiece, type PieceState, type TextState} from './pieceState';
 
 /** A solid's copies grow with the square root of its depth on screen: 1 px apart at 7 px, 3 px apart at 60 px. */
@@ -29,55 +28,6 @@ const MAX_SOLID_COPY_COUNT = 40;
 const MAX_SOLID_OP_COUNT = 480;
 /** A soft pass ignores its piece's mask, and fades out over this distance from rest instead. */
 const MASK_FADE_EM = 0.25;
-
-interface LinePaint {
-  colors: SkColor[];
-  gradient: GradientFill | null;
-}
-
-/** Returns null where the pass draws nothing on `line`. */
-function getLinePaint(
-  pass: PassTemplate,
-  line: Line,
-  {scene, clock}: TextState,
-): LinePaint | null {
-  if (pass.role && pass.role !== line.role) {
-    return null;
-  }
-  const {palette, template, store} = scene;
-  const subtitleColor =
-    line.role === 'subtitle' && template.layout.subtitle?.color;
-  if (subtitleColor && pass === template.face) {
-    return {colors: [palette.getColor(subtitleColor)], gradient: null};
-  }
-  const references =
-    pass.color.length > 0
-      ? pass.color
-      : [subtitleColor || palette.slotNames[0]];
-  const colors = references.map(reference => palette.getColor(reference));
-  if (pass.sweep) {
-    const gradient = createSweepFill(
-      pass.sweep,
-      colors[0],
-      store.layout.ink,
-      store.layout.fontSize,
-      clock.timeMs,
-    );
-    return gradient && {colors, gradient};
-  }
-  return {
-    colors,
-    gradient: pass.gradient
-      ? createGradientFill(
-          pass.gradient,
-          line.box,
-          line.fontSize,
-          clock.timeMs,
-          palette,
-        )
-      : null,
-  };
-}
 
 /** Emits the draw calls of one pass over the pieces of a text. */
 class PassAnimator {
