@@ -22,12 +22,15 @@ const DOCUMENT_TYPES = {
   package: [types.allFiles],
 };
 
-/** The system's picker needs no permission, but a refusal that the user has made on iOS is honoured. */
+/**
+ * The system's picker needs no permission, but a refusal that the user has made on iOS is honoured.
+ * Add-only is the one level that the app requests, and so the one that Settings can change.
+ */
 async function assertPhotoAccess(): Promise<void> {
   if (Platform.OS !== 'ios') {
     return;
   }
-  const status = await iosReadGalleryPermission('readWrite');
+  const status = await iosReadGalleryPermission('addOnly');
   if (status === 'denied' || status === 'unavailable') {
     throw new PortError(
       'permissionDenied',
