@@ -16,6 +16,7 @@ const OWN_NAMES = [
   'click.mp3',
   'late-picture.mp4',
   'late-sound.mp4',
+  'mirrored.mp4',
   'oversized.png',
   'p3.png',
   'trimmed.mp4',

@@ -61,6 +61,23 @@ export const videoSuite: ContractSuite = {
     );
   },
 
+  async 'a mirrored frame reports its flip and its rotation'(context) {
+    await withFrameSource(
+      context,
+      await context.loadFixture('mirrored.mp4'),
+      async source => {
+        const frame = await source.getFrameAt(0);
+        frame.release();
+        assertEqual([frame.rotation, frame.mirrored], [90, true]);
+      },
+    );
+  },
+
+  async 'a video with no extension decodes'(context) {
+    const path = await context.loadFixture('count60.mp4', 'clip');
+    assertEqual(await readCounters(context, path, [1001]), [60]);
+  },
+
   async 'BT.709 colours are exact'(context) {
     const path = await context.loadFixture('patch.mp4');
     assertNear(await sampleFirstFrame(context, path, 1), [229, 24, 24, 255], 4);
