@@ -16,8 +16,6 @@ const MAX_SCRATCH_BYTES = 160 * 1024 * 1024;
 export class RenderResources {
   readonly surfaces: SurfacePool;
   readonly fontProvider: SkTypefaceFontProvider;
-  /** Registered families to try, in order, for a glyph that a text's own font lacks. */
-  fallbackFamilies: readonly string[] = [];
 
   private readonly effects = new Map<string, SkRuntimeEffect>();
   private readonly cachedObjects = new LruCache<unknown, Disposable>(value =>

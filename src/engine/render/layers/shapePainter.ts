@@ -6,6 +6,7 @@ import {
   type Rect,
 } from '@/engine/geometry/rect';
 import type {RenderResources} from '@/engine/render/RenderResources';
+import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
 import {PaintStyle, StrokeJoin, TileMode} from '@/engine/render/skiaEnums';
 import type {CanvasPainter, PlannedLayer, SkiaApi} from '@/engine/render/types';
 import {resolveShapeProps} from '@/engine/shapes/shapeProps';
@@ -130,9 +131,13 @@ export const shapePainter: CanvasPainter = {
     const fadesAsGroup = opacity < 1 && isFilled && isStroked;
     const partOpacity = fadesAsGroup ? 1 : opacity;
     if (fadesAsGroup) {
-      const groupPaint = resources.createPaint();
-      groupPaint.setAlphaf(opacity);
-      canvas.saveLayer(groupPaint, outsetRect(getShapeBounds(layer), 1));
+      saveBoundedLayer(
+        canvas,
+        outsetRect(getShapeBounds(layer), 1),
+        opacity,
+        0,
+        resources,
+      );
     }
     if (isFilled) {
       drawGeometry(

@@ -5,7 +5,7 @@ import {BlendMode} from '@/engine/render/skiaEnums';
 import {getLocalBounds, type DrawOp} from '@/engine/text/animate/drawOps';
 import {SHAPING_SIZE} from '@/engine/text/FontRegistry';
 import type {GlyphStore, ParagraphRun} from '@/engine/text/layout/GlyphStore';
-import {saveBoundedLayer} from './saveBoundedLayer';
+import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
 import {createGradientShader} from './TextPaint';
 
 const OPAQUE_WHITE = Float32Array.of(1, 1, 1, 1);

@@ -18,7 +18,7 @@ import {IDENTITY_MATRIX} from '@/engine/text/motion/space';
 import type {TextScene} from '@/engine/text/scene/textScene';
 import {drawFigure} from './drawFigure';
 import {drawParagraphRuns} from './drawParagraphRuns';
-import {saveBoundedLayer} from './saveBoundedLayer';
+import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
 import {getTextPaint} from './TextPaint';
 
 /** Covers anti-aliasing and baseline snapping in a small preview, in project pixels. */
