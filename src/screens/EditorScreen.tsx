@@ -1,7 +1,9 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {EditorLayout} from '@/components/Editor/EditorLayout';
+import {UnsavedChangesGuard} from '@/components/Editor/UnsavedChangesGuard';
 import {Button} from '@/components/ui/Button';
 import {StatusView} from '@/components/ui/StatusView';
+import {UNOPENABLE_FILM} from '@/engine/film/readDocument';
 import {EditorContext} from '@/hooks/editor/useEditorSession';
 import {useOpenedSession} from '@/hooks/editor/useOpenedSession';
 import {useStoredProject} from '@/hooks/useStoredProject';
@@ -16,15 +18,6 @@ export function EditorScreen({
   const {value: project, error} = useStoredProject(projectId);
   const session = useOpenedSession(project);
 
-  // Queues the save ahead of the list's refresh.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () =>
-        session?.autosaver.flushChanges(),
-      ),
-    [navigation, session],
-  );
-
   async function handleExport(): Promise<void> {
     if (await session?.autosaver.flushChanges()) {
       navigation.navigate('Export', {projectId});
@@ -32,7 +25,7 @@ export function EditorScreen({
   }
 
   if (error) {
-    const {message, detail} = toUserError(error, "This film can't be opened.");
+    const {message, detail} = toUserError(error, UNOPENABLE_FILM);
     return (
       <StatusView icon="alert-triangle" title={message} detail={detail}>
         <Button label="Back to films" onPress={navigation.goBack} />
@@ -43,6 +36,7 @@ export function EditorScreen({
     session && (
       <EditorContext value={session}>
         <EditorLayout onBack={navigation.goBack} onExport={handleExport} />
+        <UnsavedChangesGuard />
       </EditorContext>
     )
   );

@@ -1,21 +1,20 @@
 import {useState, type ReactElement} from 'react';
 import {AspectPicker} from '@/components/AspectPicker';
-import {AppText} from '@/components/ui/AppText';
+import {ProjectNameField} from '@/components/Projects/ProjectNameField';
 import {BottomSheet} from '@/components/ui/BottomSheet';
 import {Button} from '@/components/ui/Button';
 import {FormGrid} from '@/components/ui/FormGrid';
+import {InlineError} from '@/components/ui/InlineMessage';
 import {LabeledSection} from '@/components/ui/LabeledSection';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
-import {TextField} from '@/components/ui/TextField';
 import {FRAME_RATES, type Aspect} from '@/engine/film/constants';
 import {
   suggestProjectName,
   validateProjectName,
 } from '@/engine/film/projectName';
+import {useAction} from '@/hooks/useAction';
 import {useProjects} from '@/hooks/useAppContext';
 import type {ScreenProps} from '@/navigation/routes';
-import {toUserError} from '@/services/toUserError';
-import type {UserError} from '@/utils/UserError';
 
 const FRAME_RATE_CHOICES = FRAME_RATES.map(fps => ({
   value: fps,
@@ -32,32 +31,22 @@ export function NewProjectSheet({
   );
   const [aspect, setAspect] = useState<Aspect>('9:16');
   const [fps, setFps] = useState(30);
-  const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState<UserError | null>(null);
-  const nameError = validateProjectName(name);
+  const {isRunning, error, runAction} = useAction();
 
-  async function handleCreate(): Promise<void> {
-    setIsSaving(true);
-    try {
+  function handleCreate(): void {
+    runAction("The film couldn't be created.", async () =>
       navigation.replace('Editor', {
         projectId: await addProject({name, aspect, fps}),
-      });
-    } catch (error) {
-      setSaveError(toUserError(error, "The film couldn't be created."));
-      setIsSaving(false);
-    }
+      }),
+    );
   }
 
   const footer = (
     <>
-      {saveError && (
-        <AppText role="alert" variant="subtitle" color="error">
-          {saveError.message}
-        </AppText>
-      )}
+      <InlineError error={error} />
       <Button
         label="Create"
-        disabled={nameError !== null || isSaving}
+        disabled={isRunning || validateProjectName(name) !== null}
         onPress={handleCreate}
       />
     </>
@@ -65,16 +54,7 @@ export function NewProjectSheet({
 
   return (
     <BottomSheet title="New film" onClose={navigation.goBack} footer={footer}>
-      <LabeledSection label="Name">
-        <TextField
-          label="Name"
-          value={name}
-          errorMessage={nameError}
-          selectTextOnFocus
-          returnKeyType="done"
-          onChangeText={setName}
-        />
-      </LabeledSection>
+      <ProjectNameField value={name} onChangeText={setName} />
       <FormGrid>
         <LabeledSection label="Aspect ratio">
           <AspectPicker selectedAspect={aspect} onSelect={setAspect} />

@@ -1,13 +1,17 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, type ReactElement} from 'react';
+import {useCallback, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView, useSafeAreaFrame} from 'react-native-safe-area-context';
 import {ProjectCard} from '@/components/Projects/ProjectCard';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
+import {IconButton} from '@/components/ui/IconButton';
+import {InlineError} from '@/components/ui/InlineMessage';
 import {StatusView} from '@/components/ui/StatusView';
-import {useProjects} from '@/hooks/useAppContext';
+import {useAction} from '@/hooks/useAction';
+import {useProjects, useServices} from '@/hooks/useAppContext';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import type {ScreenProps} from '@/navigation/routes';
 import {SPACING} from '@/theme/metrics';
 import {formatCount} from '@/utils/format';
@@ -17,14 +21,34 @@ const MIN_CARD_WIDTH_PT = 190;
 export function ProjectsScreen({
   navigation,
 }: ScreenProps<'Projects'>): ReactElement {
+  const {pickers} = useServices().ports;
   const summaries = useProjects(state => state.summaries);
+  const unreadableIds = useProjects(state => state.unreadableIds);
   const isLoaded = useProjects(state => state.isLoaded);
+  const listError = useProjects(state => state.listError);
   const refreshProjects = useProjects(state => state.refreshProjects);
+  const {error: pickError, runAction} = useAction();
+  const isLandscape = useIsLandscape();
   const columnCount = Math.max(
     2,
     Math.floor(useSafeAreaFrame().width / MIN_CARD_WIDTH_PT),
   );
-  const isEmpty = isLoaded && summaries.length === 0;
+  const cards = useMemo(
+    () => [
+      ...summaries.map(summary => ({
+        projectId: summary.id,
+        name: summary.name,
+        summary,
+      })),
+      ...unreadableIds.map(projectId => ({
+        projectId,
+        name: 'Damaged film',
+        summary: undefined,
+      })),
+    ],
+    [summaries, unreadableIds],
+  );
+  const hasFilms = cards.length > 0;
 
   useFocusEffect(
     useCallback(() => {
@@ -32,7 +56,25 @@ export function ProjectsScreen({
     }, [refreshProjects]),
   );
 
-  const handleNew = (): void => navigation.navigate('NewProject');
+  function handleOpenPackage(): void {
+    runAction("The file couldn't be picked.", async () => {
+      const [file] = await pickers.pickFromFiles('package', {
+        allowsMultiple: false,
+      });
+      if (file) {
+        navigation.navigate('OpenPackage', {file});
+      }
+    });
+  }
+
+  const newFilmButton = (
+    <Button
+      isCompact={isLandscape && hasFilms}
+      icon="plus"
+      label="New film"
+      onPress={() => navigation.navigate('NewProject')}
+    />
+  );
 
   return (
     <SafeAreaView style={styles.fill}>
@@ -42,34 +84,59 @@ export function ProjectsScreen({
             Kinoply
           </AppText>
           <AppText variant="subtitle" color="muted">
-            {formatCount(summaries.length, 'film')}
+            {formatCount(cards.length, 'film')}
           </AppText>
         </View>
-        {summaries.length > 0 && (
-          <Button isCompact icon="plus" label="New film" onPress={handleNew} />
-        )}
+        {hasFilms && isLandscape && newFilmButton}
+        <IconButton
+          isRaised
+          icon="folder"
+          label="Open a project file"
+          onPress={handleOpenPackage}
+        />
+        <IconButton
+          isRaised
+          icon="settings"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </View>
-      {isEmpty ? (
+      <View style={styles.error}>
+        <InlineError error={listError ?? pickError} />
+      </View>
+      {isLoaded && !hasFilms ? (
         <StatusView
           icon="film"
           title="No films yet"
-          detail="Layer clips, titles and motion into your first one.">
-          <Button icon="plus" label="New film" onPress={handleNew} />
+          detail="Layer clips, titles and motion into one.">
+          {newFilmButton}
         </StatusView>
       ) : (
         <FlashList
           key={columnCount}
-          data={summaries}
+          data={cards}
           numColumns={columnCount}
-          keyExtractor={summary => summary.id}
+          keyExtractor={card => card.projectId}
+          maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.list}
-          renderItem={({item}) => (
+          renderItem={({item: {projectId, name, summary}}) => (
             <ProjectCard
-              summary={item}
-              onOpen={() => navigation.navigate('Editor', {projectId: item.id})}
+              name={name}
+              summary={summary}
+              onOpen={() => navigation.navigate('Editor', {projectId})}
+              onShowOptions={() =>
+                navigation.navigate('ProjectOptions', {
+                  projectId,
+                  name,
+                  isDamaged: !summary,
+                })
+              }
             />
           )}
         />
+      )}
+      {hasFilms && !isLandscape && (
+        <View style={styles.footer}>{newFilmButton}</View>
       )}
     </SafeAreaView>
   );
@@ -83,8 +150,16 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
+  error: {paddingHorizontal: SPACING.lg},
   list: {
     paddingHorizontal: SPACING.lg - SPACING.md / 2,
     paddingBottom: SPACING.lg,
+  },
+  footer: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
   },
 });

@@ -13,6 +13,10 @@ import {UNUSABLE_FILE, toUserError} from './toUserError';
 
 const TRIAL_DECODE_SIDE = 128;
 
+export interface ImportOptions extends TaskOptions {
+  requiresSound?: boolean;
+}
+
 export interface ImportFailure {
   fileName: string;
   error: UserError;
@@ -42,13 +46,13 @@ export class ImportService {
   /** A file that fails does not stop the others. Cancelling skips the files not yet imported. */
   async importFiles(
     pickedFiles: readonly PickedFile[],
-    {signal, onProgress}: TaskOptions = {},
+    {signal, onProgress, requiresSound = false}: ImportOptions = {},
   ): Promise<ImportResult> {
     const result: ImportResult = {assets: [], failures: []};
     for (const [index, file] of pickedFiles.entries()) {
       try {
         if (!signal?.aborted) {
-          result.assets.push(await this.importFile(file));
+          result.assets.push(await this.importFile(file, requiresSound));
         }
       } catch (error) {
         result.failures.push({
@@ -64,7 +68,10 @@ export class ImportService {
     return result;
   }
 
-  private async importFile({path, name}: PickedFile): Promise<Asset> {
+  private async importFile(
+    {path, name}: PickedFile,
+    requiresSound: boolean,
+  ): Promise<Asset> {
     if (path === null) {
       throw new UserError(
         UNUSABLE_FILE,
@@ -74,6 +81,9 @@ export class ImportService {
     const info = await this.ports.decoder.probeMedia(path);
     if (info.width * info.height > LIMITS.imagePixelCount) {
       throw new UserError(UNUSABLE_FILE, IMAGE_TOO_LARGE);
+    }
+    if (requiresSound && !info.hasAudio) {
+      throw new UserError(UNUSABLE_FILE, 'It has no sound.');
     }
     await this.decodeFirstFrame(path, info);
     const hash = await this.mediaStore.addFile(path);

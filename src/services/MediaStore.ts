@@ -1,3 +1,4 @@
+import {TaskQueue} from '@/utils/TaskQueue';
 import {getExtension} from './paths';
 import type {FilesPort} from './ports/storage';
 
@@ -15,6 +16,7 @@ export interface MediaStore {
 
 /** Files keep their extension, because AVFoundation picks its demuxer by it. */
 export class FileMediaStore implements MediaStore {
+  private readonly queue = new TaskQueue();
   private readonly directory: string;
   private pathsByHash: Map<string, string> | null = null;
 
@@ -24,15 +26,7 @@ export class FileMediaStore implements MediaStore {
 
   async addFile(path: string): Promise<string> {
     const hash = await this.files.hashFile(path);
-    const pathsByHash = await this.loadIndex();
-    if (pathsByHash.has(hash)) {
-      await this.files.removePath(path);
-    } else {
-      const storedPath = `${this.directory}/${hash}${getExtension(path)}`;
-      await this.files.makeDirectory(this.directory);
-      await this.files.moveFile(path, storedPath);
-      pathsByHash.set(hash, storedPath);
-    }
+    await this.queue.runTask(() => this.storeFile(path, hash));
     return hash;
   }
 
@@ -49,12 +43,25 @@ export class FileMediaStore implements MediaStore {
     return [...(await this.loadIndex()).keys()];
   }
 
-  async deleteMedia(hash: string): Promise<void> {
-    const path = await this.findPath(hash);
-    if (path !== null) {
-      await this.files.removePath(path);
-      this.pathsByHash?.delete(hash);
+  deleteMedia(hash: string): Promise<void> {
+    return this.queue.runTask(async () => {
+      const path = await this.findPath(hash);
+      if (path !== null) {
+        await this.files.removePath(path);
+        this.pathsByHash?.delete(hash);
+      }
+    });
+  }
+
+  private async storeFile(path: string, hash: string): Promise<void> {
+    const existingPath = await this.findPath(hash);
+    if (existingPath !== null && (await this.files.exists(existingPath))) {
+      return this.files.removePath(path);
     }
+    const storedPath = `${this.directory}/${hash}${getExtension(path)}`;
+    await this.files.makeDirectory(this.directory);
+    await this.files.moveFile(path, storedPath);
+    this.pathsByHash?.set(hash, storedPath);
   }
 
   private async loadIndex(): Promise<Map<string, string>> {

@@ -3,6 +3,7 @@ import {readDocument} from '@/engine/film/readDocument';
 import {getFilmDurationMs} from '@/engine/film/time';
 import {writeDocument} from '@/engine/film/writeDocument';
 import {TaskQueue} from '@/utils/TaskQueue';
+import {removeTemporaryPath} from './paths';
 import type {FilesPort, KeyValuePort} from './ports/storage';
 
 export interface ProjectSummary extends Pick<
@@ -10,6 +11,7 @@ export interface ProjectSummary extends Pick<
   'id' | 'name' | 'aspect' | 'updatedAt'
 > {
   durationMs: number;
+  assetHashes: string[];
 }
 
 export interface ProjectList {
@@ -27,7 +29,14 @@ export interface ProjectStore {
 
 export function summarizeProject(project: Project): ProjectSummary {
   const {id, name, aspect, updatedAt} = project;
-  return {id, name, aspect, updatedAt, durationMs: getFilmDurationMs(project)};
+  return {
+    id,
+    name,
+    aspect,
+    updatedAt,
+    durationMs: getFilmDurationMs(project),
+    assetHashes: project.assets.map(asset => asset.hash),
+  };
 }
 
 /** A project id names its files, so it must be safe as a file name. */
@@ -58,6 +67,11 @@ export class FileProjectStore implements ProjectStore {
       const list: ProjectList = {summaries: [], unreadableIds: []};
       for (const fileName of await this.files.listDirectory(this.directory)) {
         if (!fileName.endsWith(EXTENSION)) {
+          // The temporary file of a save that was cut off.
+          await removeTemporaryPath(
+            this.files,
+            `${this.directory}/${fileName}`,
+          );
           continue;
         }
         const projectId = fileName.slice(0, -EXTENSION.length);
@@ -108,7 +122,13 @@ export class FileProjectStore implements ProjectStore {
   }
 
   private async readProject(projectId: string): Promise<Project> {
-    return readDocument(await this.files.readText(this.getPath(projectId)));
+    try {
+      return readDocument(await this.files.readText(this.getPath(projectId)));
+    } catch (error) {
+      // The next listing then reads the film itself, and shows it as damaged.
+      this.keyValue.removeKey(getSummaryKey(projectId));
+      throw error;
+    }
   }
 
   private cacheSummary(project: Project): ProjectSummary {

@@ -4,6 +4,8 @@ import {getFilmDurationMs} from '@/engine/film/time';
 import {ImageFormat} from '@/engine/render/skiaEnums';
 import type {SurfacePool} from '@/engine/render/SurfacePool';
 import {TaskQueue} from '@/utils/TaskQueue';
+import {getThumbnailRoot} from './paths';
+import {throwIfCancelled} from './ports/PortError';
 import type {FilesPort} from './ports/storage';
 import type {ProjectStore, ProjectSummary} from './ProjectStore';
 import type {Renderer} from './render/Renderer';
@@ -25,13 +27,15 @@ export class ThumbnailService {
   ) {}
 
   /** The picture on a film's card. It is cached until the film changes. */
-  getPosterUri({
-    id,
-    updatedAt,
-  }: Pick<ProjectSummary, 'id' | 'updatedAt'>): Promise<string> {
-    const directory = `${this.files.cacheDirectory}/thumbnails/${id}`;
+  getPosterUri(
+    {id, updatedAt}: Pick<ProjectSummary, 'id' | 'updatedAt'>,
+    signal?: AbortSignal,
+  ): Promise<string> {
+    const directory = `${getThumbnailRoot(this.files)}/${id}`;
     const path = `${directory}/${Date.parse(updatedAt)}.jpg`;
     return this.queue.runTask(async () => {
+      // A card that has scrolled away must not delay those on screen.
+      throwIfCancelled(signal);
       if (!(await this.files.exists(path))) {
         const bytes = await this.renderPoster(
           await this.projectStore.getProject(id),

@@ -3,10 +3,11 @@ import {RenderResources} from '@/engine/render/RenderResources';
 import type {Exporter} from './export/Exporter';
 import {ExportService} from './export/ExportService';
 import {FilmstripService} from './FilmstripService';
+import {GarbageCollector} from './GarbageCollector';
 import {ImportService} from './ImportService';
+import {LibraryService} from './LibraryService';
 import {FileMediaStore, type MediaStore} from './MediaStore';
 import {PackageService} from './packages/PackageService';
-import {startWallClock} from './player/PlaybackClock';
 import {Player} from './player/Player';
 import type {Ports} from './ports/Ports';
 import {FileProjectStore, type ProjectStore} from './ProjectStore';
@@ -14,6 +15,7 @@ import {FontService} from './render/FontService';
 import {Renderer} from './render/Renderer';
 import {StillCache} from './render/StillCache';
 import {SwapChain} from './render/SwapChain';
+import {SoundService} from './sound/SoundService';
 import {ThumbnailService} from './ThumbnailService';
 
 export interface Services {
@@ -23,6 +25,9 @@ export interface Services {
   exporter: Exporter;
   importer: ImportService;
   packages: PackageService;
+  library: LibraryService;
+  garbageCollector: GarbageCollector;
+  sound: SoundService;
   thumbnails: ThumbnailService;
   filmstrips: FilmstripService;
   fonts: FontService;
@@ -36,6 +41,13 @@ export function createServices(ports: Ports): Services {
   const {files, decoder, gpu} = ports;
   const projectStore = new FileProjectStore(files, ports.keyValue);
   const mediaStore = new FileMediaStore(files);
+  const garbageCollector = new GarbageCollector(
+    files,
+    projectStore,
+    mediaStore,
+  );
+  const packages = new PackageService({ports, projectStore, mediaStore});
+  const sound = new SoundService(ports, mediaStore);
   const resources = new RenderResources(gpu.skia, size =>
     gpu.createSurface(size),
   );
@@ -48,9 +60,17 @@ export function createServices(ports: Ports): Services {
     ports,
     projectStore,
     mediaStore,
-    exporter: new ExportService(ports, createRenderer),
+    exporter: new ExportService(ports, createRenderer, sound),
     importer: new ImportService(ports, mediaStore),
-    packages: new PackageService(ports, projectStore, mediaStore),
+    packages,
+    library: new LibraryService(
+      files,
+      projectStore,
+      packages,
+      garbageCollector,
+    ),
+    garbageCollector,
+    sound,
     thumbnails: new ThumbnailService(
       files,
       projectStore,
@@ -65,7 +85,7 @@ export function createServices(ports: Ports): Services {
       new Player(project, {
         renderer: createRenderer(),
         swapChain: new SwapChain(gpu),
-        startClock: startWallClock,
+        startClock: sound.startPlayback,
         onError,
       }),
   };

@@ -32,6 +32,21 @@ export function getStagingRoot(files: FilesPort): string {
   return `${files.cacheDirectory}/staging`;
 }
 
+/** Holds one directory per project id. */
+export function getAttachmentRoot(files: FilesPort): string {
+  return `${files.documentsDirectory}/attachments`;
+}
+
+/** Holds one directory per project id. */
+export function getThumbnailRoot(files: FilesPort): string {
+  return `${files.cacheDirectory}/thumbnails`;
+}
+
+/** Holds one directory per media hash. */
+export function getSoundCacheRoot(files: FilesPort): string {
+  return `${files.cacheDirectory}/sound`;
+}
+
 /** Creates an empty directory for temporary files. The next launch removes it. */
 export async function createStagingDirectory(
   files: FilesPort,

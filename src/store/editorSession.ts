@@ -1,5 +1,7 @@
 import type {StoreApi} from 'zustand';
+import {FORMAT_VERSION} from '@/engine/film/constants';
 import type {Project} from '@/engine/film/model';
+import {NEWER_VERSION} from '@/engine/film/readDocument';
 import {Autosaver} from '@/services/Autosaver';
 import type {Services} from '@/services/createServices';
 import type {Player} from '@/services/player/Player';
@@ -9,11 +11,16 @@ import {
   type DocumentState,
 } from './documentStore';
 import {createEditorStore, type EditorState} from './editorStore';
+import {
+  createSoundAnalysisStore,
+  type SoundAnalysisState,
+} from './soundAnalysisStore';
 
 /** Everything that lives for as long as one film is open. */
 export interface EditorSession {
   documentStore: StoreApi<DocumentState>;
   editorStore: StoreApi<EditorState>;
+  soundAnalysisStore: StoreApi<SoundAnalysisState>;
   player: Player;
   autosaver: Autosaver;
   close(): Promise<void>;
@@ -33,9 +40,29 @@ export function openEditorSession(
   const player = services.createPlayer(project, error =>
     showError(error, "The preview couldn't be drawn."),
   );
-  const autosaver = new Autosaver(services.projectStore, error =>
+  const autosaver = new Autosaver(services.projectStore, project, error =>
     showError(error, "Your latest changes aren't saved."),
   );
+
+  const soundAnalysisStore = createSoundAnalysisStore(services.sound, error =>
+    showError(error, "The sound couldn't be read."),
+  );
+  // An undo can bring back any media that the film has had.
+  const releaseMediaHold = services.garbageCollector.acquireHold();
+
+  function prepareSound(current: Project): void {
+    soundAnalysisStore.getState().analyzeProject(current);
+    services.sound.prepareSound(current);
+  }
+
+  prepareSound(project);
+  if (project.formatVersion > FORMAT_VERSION) {
+    editorStore.getState().setNotice({
+      tone: 'info',
+      message: NEWER_VERSION,
+      detail: 'Some parts may not show here, but all of them are kept.',
+    });
+  }
 
   documentStore.subscribe((state, previous) => {
     const shownProject = getShownProject(state);
@@ -45,6 +72,7 @@ export function openEditorSession(
     if (state.project !== previous.project) {
       autosaver.scheduleSave(state.project);
       withdrawOffer();
+      prepareSound(state.project);
     }
   });
   // Filmstrips would take decoders and frame time from playback.
@@ -62,11 +90,13 @@ export function openEditorSession(
   return {
     documentStore,
     editorStore,
+    soundAnalysisStore,
     player,
     autosaver,
     async close() {
       unsubscribeFromAppState();
       await Promise.all([autosaver.flushChanges(), player.dispose()]);
+      await releaseMediaHold();
     },
   };
 }

@@ -45,12 +45,19 @@ export interface TextEntry {
   onSubmit?: (text: string) => void;
 }
 
+export type PhotoAccessChoice = 'settings' | 'files' | 'close';
+
+export type ImportStatus =
+  | {type: 'running'; fileCount: number; percent: number; onCancel: () => void}
+  | {type: 'photosDenied'; onChoose: (choice: PhotoAccessChoice) => void};
+
 export interface EditorState {
   /** After an undo it may name a record that the film no longer has. */
   selection: Selection | null;
   activePanel: PanelId | null;
   notice: Notice | null;
   textEntry: TextEntry | null;
+  importStatus: ImportStatus | null;
   isFullScreen: boolean;
   showsSafeZones: boolean;
   setSelection(selection: Selection | null): void;
@@ -61,6 +68,7 @@ export interface EditorState {
   /** Dismisses a notice that offers a next step, once the user has taken another. */
   withdrawOffer(): void;
   setTextEntry(textEntry: TextEntry | null): void;
+  setImportStatus(importStatus: ImportStatus | null): void;
   setFullScreen(isFullScreen: boolean): void;
   setShowsSafeZones(showsSafeZones: boolean): void;
 }
@@ -72,6 +80,7 @@ export function createEditorStore(): StoreApi<EditorState> {
     activePanel: null,
     notice: null,
     textEntry: null,
+    importStatus: null,
     isFullScreen: false,
     showsSafeZones: false,
     setSelection: selection => set({selection}),
@@ -96,6 +105,7 @@ export function createEditorStore(): StoreApi<EditorState> {
       }
     },
     setTextEntry: textEntry => set({textEntry}),
+    setImportStatus: importStatus => set({importStatus}),
     setFullScreen: isFullScreen => set({isFullScreen}),
     setShowsSafeZones: showsSafeZones => set({showsSafeZones}),
   }));

@@ -3,10 +3,13 @@ import {createProject} from '@/engine/film/defaults';
 import type {Project} from '@/engine/film/model';
 import type {Services} from '@/services/createServices';
 import type {ProjectList} from '@/services/ProjectStore';
+import {toUserError} from '@/services/toUserError';
 import {createId} from '@/utils/createId';
+import type {UserError} from '@/utils/UserError';
 
 export interface ProjectsState extends ProjectList {
   isLoaded: boolean;
+  listError: UserError | undefined;
   refreshProjects(): Promise<void>;
   /** Returns the new film's id. */
   addProject(fields: Pick<Project, 'name' | 'aspect' | 'fps'>): Promise<string>;
@@ -19,9 +22,18 @@ export function createProjectsStore({
     summaries: [],
     unreadableIds: [],
     isLoaded: false,
+    listError: undefined,
 
     async refreshProjects() {
-      set({...(await projectStore.listProjects()), isLoaded: true});
+      try {
+        set({
+          ...(await projectStore.listProjects()),
+          isLoaded: true,
+          listError: undefined,
+        });
+      } catch (error) {
+        set({listError: toUserError(error, "Your films couldn't be listed.")});
+      }
     },
 
     async addProject(fields) {

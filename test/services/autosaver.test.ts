@@ -7,7 +7,7 @@ jest.useFakeTimers();
 
 test('a change is saved within 1 s during continuous editing', async () => {
   const projectStore = new InMemoryProjectStore();
-  const autosaver = new Autosaver(projectStore, jest.fn());
+  const autosaver = new Autosaver(projectStore, buildProject(), jest.fn());
   for (let elapsedMs = 0; elapsedMs < 3000; elapsedMs += 100) {
     autosaver.scheduleSave(buildProject([], {name: String(elapsedMs)}));
     await jest.advanceTimersByTimeAsync(100);
@@ -22,7 +22,7 @@ test('a change stays pending after a failed save', async () => {
   jest
     .spyOn(projectStore, 'saveProject')
     .mockRejectedValueOnce(new Error('disk full'));
-  const autosaver = new Autosaver(projectStore, jest.fn());
+  const autosaver = new Autosaver(projectStore, buildProject(), jest.fn());
   autosaver.scheduleSave(buildProject([], {name: 'Edited'}));
   await autosaver.flushChanges();
   await autosaver.flushChanges();

@@ -1,5 +1,5 @@
 import {applyEdit} from '@/engine/edits/applyEdit';
-import {insertMedia} from '@/engine/edits/insert';
+import {insertImports} from '@/engine/edits/imports';
 import {createProject} from '@/engine/film/defaults';
 import {getOutputSize} from '@/engine/film/frameSize';
 import type {Project} from '@/engine/film/model';
@@ -22,16 +22,19 @@ export async function createFilm(
   if (failures.length > 0) {
     throw combineImportFailures(failures);
   }
-  let project = createProject({
+  const emptyProject = createProject({
     ...fields,
     id: createId(),
     createdAt: new Date().toISOString(),
   });
-  for (const asset of assets) {
-    project = applyEdit(project, current =>
-      insertMedia(current, createId(), asset, 0),
-    );
-  }
+  const imports = assets.map(asset => ({
+    clipId: createId(),
+    asset,
+    isSound: asset.type === 'sound',
+  }));
+  const project = applyEdit(emptyProject, current =>
+    insertImports(current, imports, 0),
+  );
   await projectStore.saveProject(project);
   return project.id;
 }
@@ -39,7 +42,7 @@ export async function createFilm(
 /** Opens the selected package, and returns the film's id. */
 export async function openPackage(): Promise<string> {
   const [file] = await takeSelectedFiles();
-  return (await services.packages.openPackage(file.path!)).id;
+  return (await services.library.openPickedPackage(file)).id;
 }
 
 export async function sharePackage(projectId: string): Promise<void> {

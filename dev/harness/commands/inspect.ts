@@ -1,5 +1,7 @@
 import {VideoSampleSink} from 'mediabunny';
+import {getPercentile} from '../../bench/measurement';
 import {withInput} from '../../ports/mediaInput';
+import {openFile} from '../../ports/opfs';
 import {services, takeSelectedFiles} from '../environment';
 
 export interface VideoReport {
@@ -63,4 +65,63 @@ export async function getPoster(projectId: string): Promise<string> {
   return skia.Image.MakeImageFromEncoded(
     await skia.Data.fromURI(uri),
   )!.encodeToBase64();
+}
+
+export interface SoundReport {
+  codec: string | null;
+  sampleRate: number;
+  channelCount: number;
+  /** The times at which a sound starts after silence. */
+  onsetTimesMs: number[];
+  /** The median rate of upward crossings of the onset level. */
+  frequencyHz: number;
+}
+
+const ONSET_LEVEL = 0.08;
+const MIN_SILENCE_MS = 60;
+
+/** Decodes the selected video's sound with Web Audio, not with the app's ports. Null when it has none. */
+export async function inspectSound(): Promise<SoundReport | null> {
+  const [file] = await takeSelectedFiles();
+  const format = await withInput(file.path!, async input => {
+    const track = await input.getPrimaryAudioTrack();
+    return (
+      track && {
+        codec: await track.getCodec(),
+        sampleRate: await track.getSampleRate(),
+        channelCount: await track.getNumberOfChannels(),
+      }
+    );
+  });
+  if (!format) {
+    return null;
+  }
+  const {sampleRate} = format;
+  const buffer = await new OfflineAudioContext(
+    1,
+    1,
+    sampleRate,
+  ).decodeAudioData(await (await openFile(file.path!)).arrayBuffer());
+  const onsetTimesMs: number[] = [];
+  const periods: number[] = [];
+  let lastLoudMs = -Infinity;
+  let lastCrossingIndex = 0;
+  buffer.getChannelData(0).forEach((value, index, values) => {
+    const timeMs = (index * 1000) / sampleRate;
+    if (Math.abs(value) > ONSET_LEVEL) {
+      if (timeMs - lastLoudMs > MIN_SILENCE_MS) {
+        onsetTimesMs.push(timeMs);
+      }
+      lastLoudMs = timeMs;
+    }
+    if (value > ONSET_LEVEL && values[index - 1] <= ONSET_LEVEL) {
+      periods.push(index - lastCrossingIndex);
+      lastCrossingIndex = index;
+    }
+  });
+  return {
+    ...format,
+    onsetTimesMs,
+    frequencyHz: sampleRate / getPercentile(periods, 50),
+  };
 }

@@ -9,6 +9,7 @@ import {CanvasArea} from './Canvas/CanvasArea';
 import {EditorHeader, type EditorHeaderProps} from './EditorHeader';
 import {EditorTabs} from './EditorTabs';
 import {FullScreenControls} from './FullScreenControls';
+import {ImportOverlay} from './ImportOverlay';
 import {NoticeBar} from './NoticeBar';
 import {PanelSlot} from './PanelSlot';
 import {TextEntryBar} from './TextEntryBar';
@@ -25,6 +26,7 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
   const screenHeight = useSafeAreaFrame().height;
   const activePanel = useEditor(state => state.activePanel);
   const textEntry = useEditor(state => state.textEntry);
+  const importStatus = useEditor(state => state.importStatus);
   const isFullScreen = useEditor(state => state.isFullScreen);
   const showsTools = !textEntry && !isFullScreen;
   const toolsHeight =
@@ -62,6 +64,7 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
             <NoticeBar />
             {!activePanel && <ActionBar />}
             <EditorTabs />
+            {importStatus && <ImportOverlay status={importStatus} />}
           </View>
         </View>
       </KeyboardAvoidingView>

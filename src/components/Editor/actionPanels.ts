@@ -4,6 +4,9 @@ import {CropPanel} from './panels/Crop/CropPanel';
 import {BackgroundPanel} from './panels/Film/BackgroundPanel';
 import {RatioPanel} from './panels/Film/RatioPanel';
 import {ReplacePanel} from './panels/Replace/ReplacePanel';
+import {ShapePanel} from './panels/Shape/ShapePanel';
+import {SpeedPanel} from './panels/Sound/SpeedPanel';
+import {VolumePanel} from './panels/Sound/VolumePanel';
 
 interface ActionPanel {
   title: string;
@@ -18,4 +21,7 @@ export const ACTION_PANELS: Partial<Record<PanelId, ActionPanel>> = {
   background: {title: 'Background', Panel: BackgroundPanel, heightPt: 204},
   crop: {title: 'Crop', Panel: CropPanel},
   replace: {title: 'Replace media', Panel: ReplacePanel, heightPt: 204},
+  shape: {title: 'Shape', Panel: ShapePanel},
+  volume: {title: 'Sound', Panel: VolumePanel, heightPt: 204},
+  speed: {title: 'Speed', Panel: SpeedPanel, heightPt: 184},
 };

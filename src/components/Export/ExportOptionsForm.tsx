@@ -5,6 +5,7 @@ import {LabeledSection} from '@/components/ui/LabeledSection';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {FRAME_RATES} from '@/engine/film/constants';
 import type {ExportOptions} from '@/services/export/Exporter';
+import {CODEC_LABELS} from './formatTexts';
 
 interface OptionGroup {
   key: keyof ExportOptions;
@@ -30,10 +31,10 @@ const OPTION_GROUPS: OptionGroup[] = [
   {
     key: 'codec',
     label: 'Codec',
-    choices: [
-      {value: 'h264', label: 'H.264'},
-      {value: 'hevc', label: 'HEVC'},
-    ],
+    choices: Object.entries(CODEC_LABELS).map(([value, label]) => ({
+      value,
+      label,
+    })),
   },
   {
     key: 'destination',
@@ -47,11 +48,14 @@ const OPTION_GROUPS: OptionGroup[] = [
 
 interface ExportOptionsFormProps {
   options: ExportOptions;
+  /** Larger resolutions are disabled. */
+  maxShortSide: number;
   onChange: (changes: Partial<ExportOptions>) => void;
 }
 
 export function ExportOptionsForm({
   options,
+  maxShortSide,
   onChange,
 }: ExportOptionsFormProps): ReactElement {
   return (
@@ -60,7 +64,11 @@ export function ExportOptionsForm({
         <LabeledSection key={key} label={label}>
           <SegmentedControl
             label={label}
-            choices={choices}
+            choices={choices.map(choice => ({
+              ...choice,
+              isDisabled:
+                key === 'resolution' && Number(choice.value) > maxShortSide,
+            }))}
             selectedValue={options[key]}
             onSelect={value => onChange({[key]: value})}
           />

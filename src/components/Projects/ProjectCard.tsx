@@ -2,6 +2,8 @@ import {formatDistanceToNowStrict} from 'date-fns/formatDistanceToNowStrict';
 import {useCallback, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
+import {Icon} from '@/components/ui/Icon';
+import {IconButton} from '@/components/ui/IconButton';
 import {PressableView} from '@/components/ui/PressableView';
 import {useServices} from '@/hooks/useAppContext';
 import {useAppTheme} from '@/hooks/useAppTheme';
@@ -18,36 +20,31 @@ function formatLastEdit(updatedAt: string): string {
     : formatDistanceToNowStrict(updatedAt, {addSuffix: true});
 }
 
-interface ProjectCardProps {
-  summary: ProjectSummary;
-  onOpen: () => void;
-}
-
-export function ProjectCard({summary, onOpen}: ProjectCardProps): ReactElement {
+function Poster({
+  id,
+  aspect,
+  durationMs,
+  updatedAt,
+}: ProjectSummary): ReactElement {
   const {colors} = useAppTheme();
   const {thumbnails} = useServices();
-  const {id, name, aspect, durationMs, updatedAt} = summary;
-  const posterUri = useAsyncValue(
+  const uri = useAsyncValue(
     useCallback(
-      () => thumbnails.getPosterUri({id, updatedAt}),
+      signal => thumbnails.getPosterUri({id, updatedAt}, signal),
       [thumbnails, id, updatedAt],
     ),
   ).value;
   return (
-    <PressableView
-      onPress={onOpen}
-      style={[
-        styles.card,
-        {backgroundColor: colors.surface, borderColor: colors.border},
-      ]}>
-      <View style={[styles.poster, {backgroundColor: colors.raised}]}>
-        {posterUri ? (
-          <Image
-            aria-hidden
-            source={{uri: posterUri}}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : null}
+    <>
+      {uri ? (
+        <Image
+          aria-hidden
+          testID="poster"
+          source={{uri}}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      <View style={styles.badges}>
         {[aspect, formatDuration(durationMs)].map((badge, index) => (
           <View
             key={index}
@@ -58,15 +55,59 @@ export function ProjectCard({summary, onOpen}: ProjectCardProps): ReactElement {
           </View>
         ))}
       </View>
-      <View style={styles.texts}>
-        <AppText variant="row" numberOfLines={1}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={1}>
-          {formatLastEdit(updatedAt)}
-        </AppText>
-      </View>
-    </PressableView>
+    </>
+  );
+}
+
+interface ProjectCardProps {
+  name: string;
+  /** Undefined for a film that cannot be read. */
+  summary: ProjectSummary | undefined;
+  onOpen: () => void;
+  onShowOptions: () => void;
+}
+
+export function ProjectCard({
+  name,
+  summary,
+  onOpen,
+  onShowOptions,
+}: ProjectCardProps): ReactElement {
+  const {colors} = useAppTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        {backgroundColor: colors.surface, borderColor: colors.border},
+      ]}>
+      <PressableView
+        testID="project-card"
+        onPress={onOpen}
+        onLongPress={onShowOptions}>
+        <View style={[styles.poster, {backgroundColor: colors.raised}]}>
+          {summary ? (
+            <Poster {...summary} />
+          ) : (
+            <Icon name="alert-triangle" size={32} color="muted" />
+          )}
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="row" numberOfLines={1}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {summary ? formatLastEdit(summary.updatedAt) : 'Tap for details'}
+          </AppText>
+        </View>
+      </PressableView>
+      <IconButton
+        icon="more-vertical"
+        color="muted"
+        label={`Options for ${name}`}
+        onPress={onShowOptions}
+        style={styles.optionsButton}
+      />
+    </View>
   );
 }
 
@@ -77,17 +118,21 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  poster: {
-    aspectRatio: 1,
+  poster: {aspectRatio: 1, alignItems: 'center', justifyContent: 'center'},
+  badges: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
     flexDirection: 'row',
-    alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  badge: {
-    margin: SPACING.sm,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: 6,
+  badge: {paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6},
+  texts: {gap: 2, padding: SPACING.md, paddingRight: SPACING.xxxl},
+  optionsButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: SPACING.sm,
+    paddingLeft: SPACING.sm,
   },
-  texts: {gap: 2, padding: SPACING.md},
 });

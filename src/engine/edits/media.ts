@@ -33,7 +33,11 @@ export function replaceMedia(
   if (!original) {
     return project;
   }
-  if (original.kind !== (asset.type === 'sound' ? 'sound' : 'media')) {
+  // A video can stand in for either.
+  if (
+    asset.type === (original.kind === 'sound' ? 'image' : 'sound') ||
+    !['media', 'sound'].includes(original.kind)
+  ) {
     throw new UserError("This file can't replace this kind of clip.");
   }
   const {project: registered, assetId} = registerAsset(project, asset);

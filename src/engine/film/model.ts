@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import type {Aspect} from './constants';
 import type {
   assetSchema,
   clipSchema,
@@ -67,8 +68,11 @@ export interface Lane extends ModelRecord<typeof laneSchema, 'order'> {
 
 export interface Project extends ModelRecord<
   typeof projectFieldsSchema,
-  'width' | 'height' | 'durationMs'
+  'aspect' | 'width' | 'height' | 'durationMs'
 > {
+  readonly aspect: Aspect;
+  /** The stored frame fields of a ratio that this version lacks. */
+  readonly unknownAspect?: {shownAs: Aspect; storedFields: object};
   readonly assets: readonly Asset[];
   /** Bottom lane first. */
   readonly lanes: readonly Lane[];

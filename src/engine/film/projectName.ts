@@ -1,3 +1,4 @@
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {exceedsLetterCount} from '@/engine/text/graphemes';
 import {LIMITS} from './constants';
 
@@ -19,4 +20,14 @@ export function suggestProjectName(existingNames: readonly string[]): string {
     number++;
   }
   return `Untitled ${number}`;
+}
+
+/** Appends " copy", shortening `name` where the result would be too long. */
+export function createCopyName(name: string): string {
+  const suffix = ' copy';
+  const letters = [...splitGraphemes(name)].slice(
+    0,
+    LIMITS.nameLength - suffix.length,
+  );
+  return letters.join('').trimEnd() + suffix;
 }

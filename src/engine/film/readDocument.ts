@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 import {UserError} from '@/utils/UserError';
-import {LIMITS} from './constants';
+import {FORMAT_VERSION, LIMITS} from './constants';
 import {syncFollowingClips} from './followingClips';
 import type {Clip, Lane, Project} from './model';
 import {toModelClip, toModelFields, toModelKeyframe} from './records';
@@ -15,6 +15,7 @@ import {
   type ProjectDocument,
 } from './schema';
 import {storedMsToFrames} from './time';
+import {resolveAspect} from './unknownAspect';
 import {TOO_MANY_CLIPS, findViolation} from './validation';
 
 const RECORD_LISTS = [
@@ -26,14 +27,32 @@ const RECORD_LISTS = [
   'transitions',
 ] as const;
 
+export const UNOPENABLE_FILM = "This film can't be opened.";
+export const NEWER_VERSION = 'Made with a newer version';
+
 export function createOpenError(cause: string): UserError {
-  return new UserError("This film can't be opened.", cause);
+  return new UserError(UNOPENABLE_FILM, cause);
 }
 
 /** Parses and validates the text of a project.json. Throws a `UserError` that names the cause. */
 export function readDocument(text: string): Project {
   const json = parseJson(text);
   checkSizeLimits(json);
+  try {
+    return toProject(json);
+  } catch (error) {
+    const version = (json as {formatVersion?: unknown} | null)?.formatVersion;
+    const isNewer = typeof version === 'number' && version > FORMAT_VERSION;
+    throw isNewer && error instanceof UserError
+      ? new UserError(
+          NEWER_VERSION,
+          `Update Kinoply to open this film. ${error.detail}`,
+        )
+      : error;
+  }
+}
+
+function toProject(json: unknown): Project {
   const stored = parseWithSchema(documentSchema, json, 'project.json');
   checkReferences(stored);
   const project = nestRecords(stored);
@@ -193,6 +212,7 @@ function nestRecords(stored: ProjectDocument): Project {
       'durationMs',
       ...RECORD_LISTS,
     ]),
+    ...resolveAspect(stored),
     assets: stored.assets.map(asset => toModelFields(assetSchema, asset)),
     masks: stored.masks.map(mask => toModelFields(maskSchema, mask)),
     lanes: [...stored.lanes].sort((a, b) => a.order - b.order).map(nestLane),

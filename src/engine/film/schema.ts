@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {
-  ASPECTS,
   MAX_FPS,
+  type Aspect,
   type AssetType,
   type BlendModeName,
   type Easing,
@@ -23,6 +23,9 @@ import {textPropsSchema} from './payloads/text';
 // `documentSchema` loosens all of them so that unknown fields pass through.
 
 const zeroByDefault = z.number().default(0);
+/** Bounded, so that the conversion to frames stays finite and exact. */
+const timeMsSchema = z.number().min(-1e9).max(1e9);
+const dateTimeSchema = z.iso.datetime({offset: true, local: true});
 const cropInsetSchema = z.number().min(0).max(1).default(0);
 
 export const gradeSchema = z.object({
@@ -69,11 +72,11 @@ export const laneSchema = z.object({
 export const clipSchema = z.object({
   id: z.string(),
   laneId: z.string(),
-  startMs: z.number().nonnegative().default(0),
-  durationMs: z.number().min(1),
-  sourceInMs: zeroByDefault,
+  startMs: timeMsSchema.nonnegative().default(0),
+  durationMs: timeMsSchema.min(1),
+  sourceInMs: timeMsSchema.default(0),
   sourceInExactMs: z.number().optional(),
-  speed: z.number().positive().default(1),
+  speed: z.number().min(0.01).max(100).default(1),
   assetId: optionalIdSchema,
   payload: z.looseObject({}).nullable().default(null),
   posX: zeroByDefault,
@@ -112,7 +115,7 @@ export const keyframeSchema = z.object({
   id: z.string(),
   clipId: z.string(),
   property: createOpenEnumSchema<KeyframeProperty>(),
-  timeMs: z.number(),
+  timeMs: timeMsSchema,
   value: z.number(),
   easing: createOpenEnumSchema<Easing>().default('linear'),
   /** Cubic Bézier control points x1, y1, x2, y2 of the `custom` easing. */
@@ -135,21 +138,21 @@ export const transitionSchema = z.object({
   leftClipId: z.string(),
   rightClipId: z.string(),
   presetId: z.string(),
-  durationMs: z.number().min(1),
+  durationMs: timeMsSchema.min(1),
 });
 
 export const projectFieldsSchema = z.object({
   formatVersion: z.int().min(1),
   id: z.string().min(1),
   name: z.string(),
-  aspect: z.enum(ASPECTS),
+  aspect: createOpenEnumSchema<Aspect>(),
   fps: z.int().min(1).max(MAX_FPS),
   width: z.number().optional(),
   height: z.number().optional(),
   durationMs: z.number().optional(),
   background: colorSchema.default('#000000'),
-  createdAt: z.iso.datetime({offset: true, local: true}),
-  updatedAt: z.iso.datetime({offset: true, local: true}),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
 });
 
 export const documentSchema = projectFieldsSchema

@@ -1,7 +1,7 @@
-import {getFrameSize} from './frameSize';
 import type {Clip, Project} from './model';
 import {toStoredClip, toStoredFields, toStoredKeyframe} from './records';
 import {framesToStoredMs, getFilmFrameCount} from './time';
+import {getStoredFrameFields} from './unknownAspect';
 
 interface SerializedClip {
   laneId: string;
@@ -40,7 +40,8 @@ function serializeWithoutClips(project: Project): string {
   return JSON.stringify(
     toStoredFields({
       ...project,
-      ...getFrameSize(project.aspect),
+      ...getStoredFrameFields(project),
+      unknownAspect: undefined,
       durationMs: framesToStoredMs(getFilmFrameCount(project), fps),
       assets: project.assets.map(toStoredFields),
       masks: project.masks.map(toStoredFields),
@@ -63,6 +64,17 @@ function serializeWithoutClips(project: Project): string {
       ),
     }),
   );
+}
+
+/** Serializes clip by clip, so that a later `writeDocument` has little left to do. */
+export function* precomputeDocument(
+  project: Project,
+): Generator<unknown, void> {
+  for (const lane of project.lanes) {
+    for (const clip of lane.clips) {
+      yield serializeClip(clip, lane.id, project.fps);
+    }
+  }
 }
 
 /** Returns the text of the film's project.json. */

@@ -1,23 +1,14 @@
-import {useState} from 'react';
-import {insertMedia} from '@/engine/edits/insert';
+import {insertImports} from '@/engine/edits/imports';
 import {replaceMedia} from '@/engine/edits/media';
 import {appendToLane, putInSequence} from '@/engine/edits/sequence';
-import type {Asset, Project} from '@/engine/film/model';
+import type {Project} from '@/engine/film/model';
 import {findClip} from '@/engine/film/queries';
-import {useServices} from '@/hooks/useAppContext';
-import {combineImportFailures} from '@/services/ImportService';
-import {hasErrorCode} from '@/services/ports/PortError';
-import type {PickOptions} from '@/services/ports/system';
 import {createId} from '@/utils/createId';
 import {formatCount} from '@/utils/format';
+import {useAssetPicker, type MediaSource} from './useAssetPicker';
 import {useEditorSession} from './useEditorSession';
 
-export type MediaSource = 'photos' | 'files' | 'sound';
-
 export interface MediaImport {
-  isImporting: boolean;
-  /** Picks and stores files, and reports failures to the user. The film does not change. */
-  pickAssets(source: MediaSource, options: PickOptions): Promise<Asset[]>;
   /** Puts each picked file on a new lane at the playhead. */
   importAtPlayhead(source: MediaSource): Promise<void>;
   /** Puts the picked files in sequence after the last clip of a lane. */
@@ -27,49 +18,11 @@ export interface MediaImport {
 }
 
 export function useMediaImport(): MediaImport {
-  const {ports, importer} = useServices();
+  const pickAssets = useAssetPicker();
   const {documentStore, editorStore, player} = useEditorSession();
-  const [isImporting, setIsImporting] = useState(false);
+
   const editor = editorStore.getState();
   const {commitEdit} = documentStore.getState();
-
-  async function pickAssets(
-    source: MediaSource,
-    options: PickOptions,
-  ): Promise<Asset[]> {
-    player.pause();
-    try {
-      const pickedFiles = await (source === 'photos'
-        ? ports.pickers.pickFromPhotos(options)
-        : ports.pickers.pickFromFiles(
-            source === 'sound' ? 'sound' : 'media',
-            options,
-          ));
-      setIsImporting(true);
-      const {assets, failures} = await importer.importFiles(pickedFiles);
-      if (failures.length > 0) {
-        editor.showError(combineImportFailures(failures));
-      }
-      return assets;
-    } catch (error) {
-      if (hasErrorCode(error, 'permissionDenied')) {
-        const action = {
-          label: 'Open Settings',
-          onPress: () => ports.device.openAppSettings(),
-        };
-        editor.setNotice({
-          tone: 'error',
-          message: 'Photo access is off.',
-          action,
-        });
-      } else {
-        editor.showError(error, "The files couldn't be imported.");
-      }
-      return [];
-    } finally {
-      setIsImporting(false);
-    }
-  }
 
   /** Picks files and puts each on a new lane at the playhead. `arrange` joins the same undo step. */
   async function importClips(
@@ -77,14 +30,14 @@ export function useMediaImport(): MediaImport {
     arrange: (project: Project, clipIds: string[]) => Project,
   ): Promise<string[]> {
     const assets = await pickAssets(source, {allowsMultiple: true});
-    const clipIds = assets.map(createId);
-    const startFrame = player.getFrame();
+    const imports = assets.map(asset => ({
+      clipId: createId(),
+      asset,
+      isSound: source === 'sound' || asset.type === 'sound',
+    }));
+    const clipIds = imports.map(({clipId}) => clipId);
     const insertAll = (project: Project): Project =>
-      assets.reduce(
-        (edited, asset, index) =>
-          insertMedia(edited, clipIds[index], asset, startFrame),
-        project,
-      );
+      insertImports(project, imports, player.getFrame());
     if (
       assets.length === 0 ||
       !commitEdit(project => arrange(insertAll(project), clipIds))
@@ -140,8 +93,6 @@ export function useMediaImport(): MediaImport {
   }
 
   return {
-    isImporting,
-    pickAssets,
     importAtPlayhead,
     importToLaneEnd,
     importReplacement,

@@ -1,3 +1,4 @@
+import {findFootageSpan} from '@/engine/edits/clipSpan';
 import type {Clip, Lane, Project} from '@/engine/film/model';
 import {findById, findClip, locateClip} from '@/engine/film/queries';
 import type {Selection} from '@/store/editorStore';
@@ -34,6 +35,14 @@ export function findSelectedLane(
 export function useSelectedClip(): Clip | undefined {
   const selection = useEditor(state => state.selection);
   return useDocument(state => findSelectedClip(state.project, selection));
+}
+
+/** The selected clip, when it plays a video or a sound. */
+export function useSelectedFootage(): Clip | undefined {
+  const clip = useSelectedClip();
+  return useDocument(({project}) =>
+    clip && findFootageSpan(project, clip) ? clip : undefined,
+  );
 }
 
 export function useSelectedLane(): Lane | undefined {

@@ -1,21 +1,16 @@
 import type {Project} from '@/engine/film/model';
-import {
-  FRAME_EPSILON,
-  framesToMs,
-  getFilmDurationMs,
-  msToFrames,
-} from '@/engine/film/time';
+import {framesToMs, getFilmDurationMs} from '@/engine/film/time';
 import {
   createStagingDirectory,
   removeTemporaryPath,
   toSharedFileName,
 } from '@/services/paths';
-import type {PartWriter, VideoFormat} from '@/services/ports/media';
+import type {VideoFormat} from '@/services/ports/media';
 import {hasErrorCode, throwIfCancelled} from '@/services/ports/PortError';
 import type {Ports} from '@/services/ports/Ports';
 import type {Renderer} from '@/services/render/Renderer';
-import {NOT_ENOUGH_STORAGE} from '@/services/toUserError';
-import {formatBytes} from '@/utils/format';
+import {requireFreeSpace} from '@/services/requireFreeSpace';
+import type {SoundService} from '@/services/sound/SoundService';
 import {UserError} from '@/utils/UserError';
 import type {
   ExportEvent,
@@ -24,19 +19,31 @@ import type {
   ExportOptions,
   ExportResult,
 } from './Exporter';
-import {estimateExportBytes, listCandidateFormats} from './exportFormat';
+import {
+  estimateRequiredBytes,
+  getExportFrameCount,
+  listCandidateFormats,
+} from './exportFormat';
+import {PartSequence} from './PartSequence';
+import {runInForeground} from './runInForeground';
 
 interface ExportRun {
   project: Project;
   options: ExportOptions;
   signal: AbortSignal;
+  /** Stops both the picture and the sound. The job rejects with the first error given. */
+  abortWithError: (error: unknown) => void;
   onEvent: (event: ExportEvent) => void;
 }
 
 export class ExportService implements Exporter {
   constructor(
-    private readonly ports: Pick<Ports, 'files' | 'encoder' | 'gpu' | 'device'>,
+    private readonly ports: Pick<
+      Ports,
+      'files' | 'encoder' | 'gpu' | 'device' | 'appState'
+    >,
     private readonly createRenderer: () => Renderer,
+    private readonly sound: SoundService,
   ) {}
 
   start(
@@ -45,70 +52,53 @@ export class ExportService implements Exporter {
     onEvent: (event: ExportEvent) => void,
   ): ExportJob {
     const controller = new AbortController();
+    const {signal} = controller;
+    let firstError: unknown;
+    function abortWithError(error: unknown): void {
+      firstError ??= error;
+      controller.abort();
+    }
     return {
       result: this.runExport({
         project,
         options,
         onEvent,
-        signal: controller.signal,
-      }),
+        signal,
+        abortWithError,
+      }).catch(error => Promise.reject(firstError ?? error)),
       cancel: () => controller.abort(),
     };
   }
 
   private async runExport(run: ExportRun): Promise<ExportResult> {
-    const {files, encoder, device} = this.ports;
-    const formats = listCandidateFormats(run.project.aspect, run.options);
-    await this.checkFreeSpace(run, formats[0]);
+    const {files, device, appState} = this.ports;
+    const {project, options} = run;
+    const formats = listCandidateFormats(project.aspect, options);
     const directory = await createStagingDirectory(files);
-    const partPath = `${directory}/parts/0.mp4`;
-    const path = `${directory}/${toSharedFileName(run.project.name, '.mp4')}`;
+    const unsubscribe = appState.subscribe(isActive =>
+      run.onEvent({type: isActive ? 'resumed' : 'paused'}),
+    );
     device.setKeepAwake(true);
     try {
-      await files.makeDirectory(`${directory}/parts`);
-      const {writer, format} = await this.openFirstSupportedFormat(
-        partPath,
-        formats,
-      );
-      run.onEvent({type: 'started', format});
-      const frameCount = await this.encodeFrames(run, writer, format);
-      await encoder.assembleParts([partPath], null, path, run.signal);
-      throwIfCancelled(run.signal);
-      await removeTemporaryPath(files, `${directory}/parts`);
-      return {path, format, frameCount};
+      return await this.exportInFirstSupportedFormat(run, formats, directory);
     } catch (error) {
       await removeTemporaryPath(files, directory);
       throw error;
     } finally {
       device.setKeepAwake(false);
+      unsubscribe();
     }
   }
 
-  private async checkFreeSpace(
-    {project, options}: ExportRun,
-    format: VideoFormat,
-  ): Promise<void> {
-    // The parts, the joined file and the copy in Photos exist at the same time.
-    const copyCount = options.destination === 'photos' ? 3 : 2;
-    const requiredBytes =
-      estimateExportBytes(format, getFilmDurationMs(project)) * copyCount;
-    if ((await this.ports.files.getFreeBytes()) < requiredBytes) {
-      throw new UserError(
-        NOT_ENOUGH_STORAGE,
-        `This export needs about ${formatBytes(requiredBytes)} free.`,
-      );
-    }
-  }
-
-  private async openFirstSupportedFormat(
-    path: string,
+  private async exportInFirstSupportedFormat(
+    run: ExportRun,
     formats: VideoFormat[],
-  ): Promise<{writer: PartWriter; format: VideoFormat}> {
-    const {encoder} = this.ports;
+    directory: string,
+  ): Promise<ExportResult> {
     for (const format of formats) {
       try {
-        if (await encoder.supportsFormat(format)) {
-          return {writer: await encoder.openPart(path, format), format};
+        if (await this.ports.encoder.supportsFormat(format)) {
+          return await this.exportInFormat(run, format, directory);
         }
       } catch (error) {
         // Some encoders claim a format and then refuse to be configured with it.
@@ -123,34 +113,99 @@ export class ExportService implements Exporter {
     );
   }
 
-  private async encodeFrames(
-    {project, signal, onEvent}: ExportRun,
-    writer: PartWriter,
+  private async exportInFormat(
+    run: ExportRun,
     format: VideoFormat,
-  ): Promise<number> {
-    const frameCount = Math.ceil(
-      msToFrames(getFilmDurationMs(project), format.fps) - FRAME_EPSILON,
+    directory: string,
+  ): Promise<ExportResult> {
+    const {files} = this.ports;
+    const {project, options, signal, onEvent} = run;
+    const workDirectory = `${directory}/parts`;
+    const path = `${directory}/${toSharedFileName(project.name, '.mp4')}`;
+    await files.removePath(workDirectory);
+    await requireFreeSpace(
+      files,
+      estimateRequiredBytes(
+        format,
+        getFilmDurationMs(project),
+        options.destination,
+      ),
     );
-    const renderer = this.createRenderer();
-    let surface;
+    await files.makeDirectory(workDirectory);
+    onEvent({type: 'started', format});
+
+    const frameCount = getExportFrameCount(project, format.fps);
+    const mixPath = `${workDirectory}/mix.pcm`;
+    // Sound is mixed while the picture encodes.
+    const pendingPcmPath = this.sound
+      .writeMix(project, framesToMs(frameCount, format.fps), mixPath, signal)
+      .then(hasSound => (hasSound ? mixPath : null));
+    pendingPcmPath.catch(run.abortWithError);
     try {
-      surface = this.ports.gpu.createSurface(format);
-      for (let index = 0; index < frameCount; index++) {
-        throwIfCancelled(signal);
-        await renderer.render(project, framesToMs(index, format.fps), surface, {
-          looksAhead: true,
-        });
-        await writer.addFrame(surface, index);
-        onEvent({type: 'progress', fraction: (index + 1) / frameCount});
+      let isJoined = false;
+      while (!isJoined) {
+        const partPaths = await this.encodePicture(run, format, workDirectory);
+        isJoined = await this.joinParts(
+          run,
+          partPaths,
+          await pendingPcmPath,
+          path,
+        );
       }
-      await writer.finish();
-      return frameCount;
     } catch (error) {
-      await writer.abort();
+      if (!hasErrorCode(error, 'unsupportedFormat')) {
+        run.abortWithError(error);
+      }
+      await Promise.allSettled([pendingPcmPath]);
       throw error;
-    } finally {
-      surface?.dispose();
-      await renderer.closeDecoders();
+    }
+    throwIfCancelled(signal);
+    await removeTemporaryPath(files, workDirectory);
+    return {path, format, frameCount};
+  }
+
+  /** Returns the paths of the parts. */
+  private async encodePicture(
+    {project, signal, onEvent}: ExportRun,
+    format: VideoFormat,
+    directory: string,
+  ): Promise<string[]> {
+    const parts = new PartSequence(
+      this.ports,
+      this.createRenderer(),
+      project,
+      format,
+      directory,
+    );
+    while (!parts.isComplete()) {
+      await runInForeground(this.ports.appState, signal, () =>
+        parts.encodeNextPart(signal, fraction =>
+          onEvent({type: 'progress', fraction}),
+        ),
+      );
+    }
+    return parts.paths;
+  }
+
+  /** Returns false when the parts have different codec headers, so that the picture must be encoded again. */
+  private async joinParts(
+    {signal}: ExportRun,
+    partPaths: string[],
+    pcmPath: string | null,
+    outputPath: string,
+  ): Promise<boolean> {
+    const {files, encoder, appState} = this.ports;
+    try {
+      await runInForeground(appState, signal, async () => {
+        await files.removePath(outputPath);
+        await encoder.assembleParts(partPaths, pcmPath, outputPath, signal);
+      });
+      return true;
+    } catch (error) {
+      if (partPaths.length > 1 && hasErrorCode(error, 'unsupportedFormat')) {
+        return false;
+      }
+      throw error;
     }
   }
 }

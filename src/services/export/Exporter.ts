@@ -10,7 +10,10 @@ export interface ExportOptions extends FormatOptions {
 
 export type ExportEvent =
   /** `format` differs from the options when the device cannot encode them. */
-  {type: 'started'; format: VideoFormat} | {type: 'progress'; fraction: number};
+  | {type: 'started'; format: VideoFormat}
+  | {type: 'progress'; fraction: number}
+  /** The app left the foreground, or came back. */
+  | {type: 'paused' | 'resumed'};
 
 export interface ExportResult {
   /** A temporary MP4 that is named after the film. */

@@ -1,8 +1,16 @@
 import {MAX_FPS, type Aspect} from '@/engine/film/constants';
 import {getOutputSize} from '@/engine/film/frameSize';
+import type {Project} from '@/engine/film/model';
+import {FRAME_EPSILON, getFilmDurationMs, msToFrames} from '@/engine/film/time';
 import type {Size} from '@/engine/geometry/rect';
-import type {VideoCodec, VideoFormat} from '@/services/ports/media';
+import {BYTES_PER_PCM_FRAME, SAMPLE_RATE} from '@/engine/sound/pcmFormat';
+import type {
+  EncoderPort,
+  VideoCodec,
+  VideoFormat,
+} from '@/services/ports/media';
 import {UserError} from '@/utils/UserError';
+import type {ExportDestination} from './Exporter';
 
 /** The frame's short side, in pixels. */
 export const RESOLUTIONS = [720, 1080, 2160] as const;
@@ -66,9 +74,40 @@ export function listCandidateFormats(
     );
 }
 
+export async function findSupportedFormat(
+  encoder: EncoderPort,
+  aspect: Aspect,
+  options: FormatOptions,
+): Promise<VideoFormat | undefined> {
+  for (const format of listCandidateFormats(aspect, options)) {
+    if (await encoder.supportsFormat(format)) {
+      return format;
+    }
+  }
+  return undefined;
+}
+
+export function getExportFrameCount(project: Project, fps: number): number {
+  return Math.ceil(msToFrames(getFilmDurationMs(project), fps) - FRAME_EPSILON);
+}
+
 export function estimateExportBytes(
   format: VideoFormat,
   durationMs: number,
 ): number {
   return Math.ceil((format.bitrate * durationMs) / 8000);
+}
+
+/** The parts, the mixed sound, the joined file and any copy in Photos exist at the same time. */
+export function estimateRequiredBytes(
+  format: VideoFormat,
+  durationMs: number,
+  destination: ExportDestination,
+): number {
+  const pcmBytes = (durationMs / 1000) * SAMPLE_RATE * BYTES_PER_PCM_FRAME;
+  return (
+    estimateExportBytes(format, durationMs) *
+      (destination === 'photos' ? 3 : 2) +
+    pcmBytes
+  );
 }

@@ -1,3 +1,4 @@
+import {getAttachmentRoot} from '@/services/paths';
 import type {FilesPort} from '@/services/ports/storage';
 
 export interface Attachment {
@@ -45,7 +46,22 @@ export class AttachmentStore {
     }));
   }
 
+  async copyAttachments(
+    sourceProjectId: string,
+    targetProjectId: string,
+  ): Promise<void> {
+    const sourceDirectory = this.getDirectory(sourceProjectId);
+    const targetDirectory = this.getDirectory(targetProjectId);
+    for (const name of await this.files.listDirectory(sourceDirectory)) {
+      await this.files.makeDirectory(targetDirectory);
+      await this.files.copyFile(
+        `${sourceDirectory}/${name}`,
+        `${targetDirectory}/${name}`,
+      );
+    }
+  }
+
   private getDirectory(projectId: string): string {
-    return `${this.files.documentsDirectory}/attachments/${projectId}`;
+    return `${getAttachmentRoot(this.files)}/${projectId}`;
   }
 }

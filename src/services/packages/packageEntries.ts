@@ -1,8 +1,17 @@
 import {LIMITS} from '@/engine/film/constants';
 import {createOpenError} from '@/engine/film/readDocument';
+import type {MediaStore} from '@/services/MediaStore';
+import type {Ports} from '@/services/ports/Ports';
 import type {ArchiveEntry} from '@/services/ports/storage';
+import type {ProjectStore} from '@/services/ProjectStore';
 
 export const DOCUMENT_NAME = 'project.json';
+
+export interface PackageDependencies {
+  ports: Pick<Ports, 'files' | 'archive' | 'decoder'>;
+  projectStore: ProjectStore;
+  mediaStore: MediaStore;
+}
 
 export interface PackageLayout {
   /** The directory that holds project.json, with its trailing slash; empty for the archive's root. */
@@ -18,6 +27,12 @@ export function isSafeRelativePath(path: string): boolean {
     !/^[a-z]:|[\\\0]/i.test(path) &&
     path.split('/').every(segment => !['', '.', '..'].includes(segment))
   );
+}
+
+export function checkDocumentSize(byteCount: number): void {
+  if (byteCount > LIMITS.documentBytes) {
+    throw createOpenError('Its project.json is larger than 32 MB.');
+  }
 }
 
 function isDesktopMetadata({path}: ArchiveEntry): boolean {
@@ -50,9 +65,7 @@ export function inspectPackageEntries(
   if (!documentEntry) {
     throw createOpenError('The package has no project.json.');
   }
-  if (documentEntry.byteCount > LIMITS.documentBytes) {
-    throw createOpenError('Its project.json is larger than 32 MB.');
-  }
+  checkDocumentSize(documentEntry.byteCount);
   const rootPrefix = documentEntry.path.slice(0, -DOCUMENT_NAME.length);
   const filmEntries = entries.filter(entry =>
     entry.path.startsWith(rootPrefix),

@@ -11,13 +11,11 @@ export type StartPlaybackClock = (
   startMs: number,
 ) => PlaybackClock;
 
-export const startWallClock: StartPlaybackClock = (_getProject, startMs) => {
+/** For playback with no sound. It holds nothing that needs stopping. */
+export function startWallClock(startMs: number): PlaybackClock {
   const startedAtMs = Date.now();
-  let stoppedAtMs: number | undefined;
   return {
-    getTimeMs: () => startMs + (stoppedAtMs ?? Date.now()) - startedAtMs,
-    stop() {
-      stoppedAtMs = Date.now();
-    },
+    getTimeMs: () => startMs + Date.now() - startedAtMs,
+    stop: () => undefined,
   };
-};
+}

@@ -1,5 +1,6 @@
 import {PROJECT_SHORT_SIDE, getOutputSize} from '@/engine/film/frameSize';
 import type {Project} from '@/engine/film/model';
+import {hasErrorCode} from '@/services/ports/PortError';
 import type {Renderer} from '@/services/render/Renderer';
 import type {SwapChain} from '@/services/render/SwapChain';
 import {ResolutionGovernor} from './ResolutionGovernor';
@@ -45,7 +46,14 @@ export class PreviewLoop {
     while (this.pendingRequest) {
       const request = this.pendingRequest;
       this.pendingRequest = null;
-      await this.renderRequest(request).catch(this.onError);
+      // The system may have taken the decoders back, and a second try opens new ones.
+      await this.renderRequest(request)
+        .catch(error =>
+          hasErrorCode(error, 'interrupted')
+            ? this.renderRequest(request)
+            : Promise.reject(error),
+        )
+        .catch(this.onError);
     }
     this.runningLoop = null;
   }

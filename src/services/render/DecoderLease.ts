@@ -1,14 +1,14 @@
+import type {SourceRequest} from '@/engine/render/sourceRequests';
 import type {SourceFrame} from '@/engine/render/types';
 import type {DecoderPort, FrameSource} from '@/services/ports/media';
 import {PortError} from '@/services/ports/PortError';
 import {withTimeout} from '@/utils/withTimeout';
+import {attributeFailureTo} from './UnusableMediaError';
 
 const DECODE_TIMEOUT_MS = 30_000;
 
-export interface FrameRequest {
+export interface FrameRequest extends SourceRequest {
   path: string;
-  sourceUs: number;
-  maxSide: number;
 }
 
 /** One open video decoder and its position. */
@@ -36,7 +36,9 @@ export class DecoderLease {
   decodeFrame(request: FrameRequest): Promise<SourceFrame> {
     this.lastRequest = request;
     return withTimeout(
-      this.source.then(source => source.getFrameAt(request.sourceUs)),
+      this.source
+        .then(source => source.getFrameAt(request.sourceUs))
+        .catch(attributeFailureTo(request)),
       DECODE_TIMEOUT_MS,
       () =>
         new PortError(

@@ -15,9 +15,11 @@ import type {SourceFrame} from '@/engine/render/types';
 import type {MediaStore} from '@/services/MediaStore';
 import type {DecoderPort} from '@/services/ports/media';
 import {TaskQueue} from '@/utils/TaskQueue';
+import type {FrameRequest} from './DecoderLease';
 import {DecoderPool} from './DecoderPool';
 import type {FontService} from './FontService';
 import type {StillCache} from './StillCache';
+import {UnusableMediaError} from './UnusableMediaError';
 
 /** Shared by decoded stills and scratch surfaces. */
 const MAX_TEXTURE_BYTES = 384 * 1024 * 1024;
@@ -39,9 +41,9 @@ export interface RenderOptions {
   /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
   decodeScale?: number;
   decoderCapacity?: number;
+  /** By default, media that fails to decode draws as a placeholder. */
+  rejectsUnusableMedia?: boolean;
 }
-
-type LocatedRequest = SourceRequest & {path: string};
 
 function isVideoRequest(request: SourceRequest): boolean {
   return request.asset.type === 'video';
@@ -51,6 +53,7 @@ function isVideoRequest(request: SourceRequest): boolean {
 export class Renderer {
   private readonly queue = new TaskQueue();
   private readonly decoders: DecoderPool;
+  private readonly unusablePaths = new Set<string>();
 
   constructor(private readonly dependencies: RendererDependencies) {
     this.decoders = new DecoderPool(dependencies.decoder, frame =>
@@ -66,39 +69,61 @@ export class Renderer {
     options: RenderOptions = {},
   ): Promise<void> {
     return this.queue.runTask(async () => {
-      const {resources, stills, fonts} = this.dependencies;
-      const outputSize = {width: surface.width(), height: surface.height()};
-      const scale =
-        options.decodeScale ??
-        outputSize.width / getFrameSize(project.aspect).width;
-      const capacity =
-        options.decoderCapacity ??
-        (scale >= OUTPUT_SCALE_4K ? DECODER_CAPACITY_4K : DECODER_CAPACITY);
-
-      const plan = planFrame(project, timeMs);
-      await fonts.loadFontsFor(listDrawnLayers(plan.items));
-      const requests = listSourceRequests(plan, scale);
-      const upcoming = options.looksAhead
-        ? listUpcomingRequests(project, timeMs, scale)
-        : [];
-      const frames = new Map<string, SourceFrame>();
-      try {
-        await this.acquireFrames(frames, requests, upcoming, capacity);
-        drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
-        surface.flush();
-      } finally {
-        frames.forEach(frame => frame.release());
-        resources.trimCaches();
-        stills.trimToBytes(
-          MAX_TEXTURE_BYTES - resources.surfaces.getByteCount(),
-        );
+      for (;;) {
+        try {
+          return await this.renderFrame(project, timeMs, surface, options);
+        } catch (error) {
+          if (
+            options.rejectsUnusableMedia ||
+            !(error instanceof UnusableMediaError)
+          ) {
+            throw error;
+          }
+          this.unusablePaths.add(error.path);
+        }
       }
     });
   }
 
-  /** The next `render` opens them again. */
+  /** The next `render` opens them again, and retries the media that failed. */
   closeDecoders(): Promise<void> {
-    return this.queue.runTask(() => this.decoders.closeDecoders());
+    return this.queue.runTask(() => {
+      this.unusablePaths.clear();
+      return this.decoders.closeDecoders();
+    });
+  }
+
+  private async renderFrame(
+    project: Project,
+    timeMs: number,
+    surface: SkSurface,
+    options: RenderOptions,
+  ): Promise<void> {
+    const {resources, stills, fonts} = this.dependencies;
+    const outputSize = {width: surface.width(), height: surface.height()};
+    const scale =
+      options.decodeScale ??
+      outputSize.width / getFrameSize(project.aspect).width;
+    const capacity =
+      options.decoderCapacity ??
+      (scale >= OUTPUT_SCALE_4K ? DECODER_CAPACITY_4K : DECODER_CAPACITY);
+
+    const plan = planFrame(project, timeMs);
+    await fonts.loadFontsFor(listDrawnLayers(plan.items));
+    const requests = listSourceRequests(plan, scale);
+    const upcoming = options.looksAhead
+      ? listUpcomingRequests(project, timeMs, scale)
+      : [];
+    const frames = new Map<string, SourceFrame>();
+    try {
+      await this.acquireFrames(frames, requests, upcoming, capacity);
+      drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
+      surface.flush();
+    } finally {
+      frames.forEach(frame => frame.release());
+      resources.trimCaches();
+      stills.trimToBytes(MAX_TEXTURE_BYTES - resources.surfaces.getByteCount());
+    }
   }
 
   /** Fills `frames` by clip id, so that the caller can release them after a partial failure. */
@@ -139,13 +164,13 @@ export class Renderer {
   /** Drops the requests whose media is missing; those clips draw a placeholder. */
   private async locateRequests(
     requests: SourceRequest[],
-  ): Promise<LocatedRequest[]> {
-    const located: LocatedRequest[] = [];
+  ): Promise<FrameRequest[]> {
+    const located: FrameRequest[] = [];
     for (const request of requests) {
       const path = await this.dependencies.mediaStore.findPath(
         request.asset.hash,
       );
-      if (path !== null) {
+      if (path !== null && !this.unusablePaths.has(path)) {
         located.push({...request, path});
       }
     }

@@ -3,6 +3,7 @@ import type {SourceFrame} from '@/engine/render/types';
 import type {DecoderPort} from '@/services/ports/media';
 import {LruCache} from '@/utils/LruCache';
 import type {FrameRequest} from './DecoderLease';
+import {attributeFailureTo} from './UnusableMediaError';
 
 interface SharedStill {
   frame: SourceFrame;
@@ -48,14 +49,12 @@ export class StillCache {
     this.stills.trimToCost(maxBytes);
   }
 
-  private decodeOnce(
-    key: string,
-    {path, maxSide}: FrameRequest,
-  ): Promise<void> {
+  private decodeOnce(key: string, request: FrameRequest): Promise<void> {
     const pending =
       this.pendingDecodes.get(key) ??
       this.decoder
-        .decodeImage(path, maxSide)
+        .decodeImage(request.path, request.maxSide)
+        .catch(attributeFailureTo(request))
         .then(frame =>
           this.stills.add(
             key,

@@ -23,10 +23,11 @@ export function ActionRow<Subject>({
   subject,
 }: ActionRowProps<Subject>): ReactElement {
   const {colors} = useAppTheme();
-  const {player} = useEditorSession();
+  const {player, soundAnalysisStore} = useEditorSession();
   const context = {
     ...subject,
     player,
+    analyzeSounds: soundAnalysisStore.getState().analyzeProject,
     project: useDocument(state => state.project),
     commitEdit: useDocument(state => state.commitEdit),
     editor: useEditor(state => state),
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
   },
   iconPill: {
     paddingHorizontal: SPACING.md,

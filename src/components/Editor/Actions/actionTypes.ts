@@ -3,6 +3,7 @@ import type {Project} from '@/engine/film/model';
 import type {Player} from '@/services/player/Player';
 import type {DocumentState} from '@/store/documentStore';
 import type {EditorState} from '@/store/editorStore';
+import type {SoundAnalysisState} from '@/store/soundAnalysisStore';
 
 export interface ActionContext {
   project: Project;
@@ -10,6 +11,7 @@ export interface ActionContext {
   commitEdit: DocumentState['commitEdit'];
   editor: EditorState;
   player: Player;
+  analyzeSounds: SoundAnalysisState['analyzeProject'];
 }
 
 /** One button of the action bar. `Subject` is what the selection adds to the context. */

@@ -1,3 +1,5 @@
+import {findFootageSpan} from '@/engine/edits/clipSpan';
+import {detachSound} from '@/engine/edits/detachSound';
 import {duplicateClip} from '@/engine/edits/duplicate';
 import {toClipFrame} from '@/engine/edits/keyframes';
 import {flipClip, setFraming, type Framing} from '@/engine/edits/media';
@@ -10,11 +12,14 @@ import type {ClipLocation} from '@/engine/film/queries';
 import {findPainter} from '@/engine/render/layers/painters';
 import {createId} from '@/utils/createId';
 import type {ActionContext, EditorAction} from './actionTypes';
+import {CUT_TO_BEAT_ACTION} from './cutToBeatAction';
 
 type ClipContext = ActionContext & ClipLocation;
 
 const isMedia = ({clip}: ClipContext): boolean => clip.kind === 'media';
 const isNotCamera = ({clip}: ClipContext): boolean => clip.kind !== 'camera';
+const hasFootage = ({project, clip}: ClipContext): boolean =>
+  findFootageSpan(project, clip) !== null;
 const hasPicture = ({clip}: ClipContext): boolean =>
   findPainter(clip.kind) !== undefined;
 
@@ -76,6 +81,13 @@ function createFramingBehavior(
 /** For a selected clip on an unlocked lane, in the order of the bar. */
 export const CLIP_ACTIONS: readonly EditorAction<ClipLocation>[] = [
   {
+    label: 'Style',
+    icon: 'edit-2',
+    isAvailable: ({clip}) => clip.kind === 'shape',
+    run: afterReveal(({editor}) => editor.setActivePanel('shape')),
+  },
+  CUT_TO_BEAT_ACTION,
+  {
     label: 'Split',
     icon: 'scissors',
     isAvailable: isNotCamera,
@@ -104,6 +116,18 @@ export const CLIP_ACTIONS: readonly EditorAction<ClipLocation>[] = [
   {label: 'Fill', icon: 'maximize-2', ...createFramingBehavior('fill')},
   {label: 'Fit', icon: 'minimize-2', ...createFramingBehavior('fit')},
   {
+    label: 'Volume',
+    icon: 'volume-2',
+    isAvailable: hasFootage,
+    run: ({editor}) => editor.setActivePanel('volume'),
+  },
+  {
+    label: 'Speed',
+    icon: 'fast-forward',
+    isAvailable: hasFootage,
+    run: afterReveal(({editor}) => editor.setActivePanel('speed')),
+  },
+  {
     label: 'Crop',
     icon: 'crop',
     isAvailable: isMedia,
@@ -112,7 +136,7 @@ export const CLIP_ACTIONS: readonly EditorAction<ClipLocation>[] = [
   {
     label: 'Replace',
     icon: 'refresh-cw',
-    isAvailable: isMedia,
+    isAvailable: context => isMedia(context) || context.clip.kind === 'sound',
     run: afterReveal(({editor}) => editor.setActivePanel('replace')),
   },
   {
@@ -130,6 +154,16 @@ export const CLIP_ACTIONS: readonly EditorAction<ClipLocation>[] = [
     run: afterReveal(({clip, commitEdit}) =>
       commitEdit(project => flipClip(project, clip.id, 'flipY')),
     ),
+  },
+  {
+    label: 'Detach sound',
+    icon: 'music',
+    isAvailable: context =>
+      isMedia(context) && hasFootage(context) && !context.clip.muted,
+    run: context =>
+      commitNewClip(context, (project, id) =>
+        detachSound(project, context.clip.id, id),
+      ),
   },
   {
     label: 'Sequence',

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Icon} from '@/components/ui/Icon';
 import {getLaneEndFrame} from '@/engine/edits/lanes';
@@ -18,14 +17,14 @@ import {SpanView} from './SpanView';
 
 interface AppendButtonProps {
   lane: Lane;
-  isImporting: boolean;
+
   onAppend: (laneId: string) => void;
 }
 
 /** The + after a media lane's last clip. */
 export function AppendButton({
   lane,
-  isImporting,
+
   onAppend,
 }: AppendButtonProps): ReactElement {
   const {colors} = useAppTheme();
@@ -42,18 +41,14 @@ export function AppendButton({
         {...getButtonRoleProps('Add media to this lane', () =>
           onAppend(lane.id),
         )}
-        aria-busy={isImporting}
+
         style={[styles.target, visibilityStyle]}>
         <View
           style={[
             styles.tile,
             {backgroundColor: colors.raised, borderColor: colors.track},
           ]}>
-          {isImporting ? (
-            <ActivityIndicator aria-label="Importing" size={14} />
-          ) : (
-            <Icon name="plus" size={18} />
-          )}
+          <Icon name="plus" size={18} />
         </View>
       </Animated.View>
     </SpanView>

@@ -17,6 +17,7 @@ import {getButtonRoleProps} from './buttonRole';
 import {ClipLabel} from './ClipLabel';
 import {Filmstrip} from './Filmstrip';
 import {SpanView} from './SpanView';
+import {Waveform} from './Waveform';
 
 const MIN_LABELED_WIDTH_PT = 24;
 
@@ -35,8 +36,11 @@ export const ClipView = memo(function ClipBlock(
   const fps = useDocument(state => state.project.fps);
   const selectClip = useEditor(state => state.selectClip);
   const liftStyle = useLiftStyle('clip', clip.id);
-  const picture =
-    clip.kind === 'media' ? findById(assets, clip.assetId) : undefined;
+  const asset =
+    clip.kind === 'media' || clip.kind === 'sound'
+      ? findById(assets, clip.assetId)
+      : undefined;
+  const Content = clip.kind === 'sound' ? Waveform : Filmstrip;
   const name = describeClip(clip, assets);
   const hasLabel =
     props.isSelected ||
@@ -64,9 +68,9 @@ export const ClipView = memo(function ClipBlock(
         },
         liftStyle,
       ]}>
-      {picture && <Filmstrip {...props} asset={picture} />}
+      {asset && <Content {...props} asset={asset} />}
       {hasLabel && (
-        <ClipLabel {...props} name={name} isOnPicture={picture !== undefined} />
+        <ClipLabel {...props} name={name} isOnPicture={asset !== undefined} />
       )}
     </SpanView>
   );

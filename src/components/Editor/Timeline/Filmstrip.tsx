@@ -1,12 +1,8 @@
 import {memo, useEffect, useState, type ReactElement} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {getContentOriginFrame} from '@/engine/edits/clipSpan';
+import Animated from 'react-native-reanimated';
 import type {Asset, Clip} from '@/engine/film/model';
-import {findClip} from '@/engine/film/queries';
-import {getEndFrame, msToFrames} from '@/engine/film/time';
-import {useTimelineValues} from '@/hooks/editor/timeline/timelineValues';
-import {getDraftKey} from '@/hooks/editor/timeline/useDraftSpans';
+import {useContentWindow} from '@/hooks/editor/timeline/useContentWindow';
 import type {FrameWindow} from '@/hooks/editor/timeline/useVisibleWindow';
 import {useDocument} from '@/hooks/editor/useEditorSession';
 import {useServices} from '@/hooks/useAppContext';
@@ -14,8 +10,6 @@ import {listIntervalIndexes} from './intervals';
 import {SpanView} from './SpanView';
 
 const MIN_TILE_WIDTH_PT = 32;
-/** A dragged clip updates its tiles each time that it has moved by this much. */
-const DRAG_STEP_PT = 200;
 
 interface TileProps {
   asset: Asset;
@@ -59,20 +53,13 @@ export function Filmstrip({
   isSelected,
   frameWindow,
 }: FilmstripProps): ReactElement {
-  const {pointsPerFrame, draftSpans} = useTimelineValues();
   const fps = useDocument(state => state.project.fps);
-  const originFrame = getContentOriginFrame(clip, fps);
-  const dragStepFrames = DRAG_STEP_PT / frameWindow.pointsPerFrame;
-  const dragStepCount = useDocument(({draft}) => {
-    const dragged = (isSelected && draft && findClip(draft, clip.id)) || clip;
-    // Adding 0 converts -0 to 0.
-    return (
-      Math.round(
-        (getContentOriginFrame(dragged, fps) - originFrame) / dragStepFrames,
-      ) + 0
-    );
-  });
-
+  const {span, originStyle} = useContentWindow(
+    clip,
+    asset,
+    isSelected,
+    frameWindow,
+  );
   const framesPerSourceSecond = fps / clip.speed;
   const tileSeconds =
     2 **
@@ -83,31 +70,7 @@ export function Filmstrip({
       ),
     );
   const tileFrames = tileSeconds * framesPerSourceSecond;
-  // A selected clip also has tiles for the footage that a trim can reveal.
-  const [minFrame, maxFrame] = isSelected
-    ? [0, msToFrames(asset.durationMs ?? Infinity, fps) / clip.speed]
-    : [clip.startFrame - originFrame, getEndFrame(clip) - originFrame];
-  const windowOffset = originFrame + dragStepCount * dragStepFrames;
-  const tileIndexes = listIntervalIndexes(
-    {
-      startFrame: Math.max(minFrame, frameWindow.startFrame - windowOffset),
-      endFrame: Math.min(maxFrame, frameWindow.endFrame - windowOffset),
-    },
-    tileFrames,
-  );
-
-  const clipKey = getDraftKey('clip', clip.id);
-  const originKey = getDraftKey('contentOrigin', clip.id);
-  const {startFrame} = clip;
-  const originStyle = useAnimatedStyle(() => {
-    const spans = draftSpans.get();
-    const viewFrame = Math.max(
-      spans[clipKey]?.startFrame ?? startFrame,
-      frameWindow.startFrame,
-    );
-    const shownOrigin = spans[originKey]?.startFrame ?? originFrame;
-    return {left: (shownOrigin - viewFrame) * pointsPerFrame.get()};
-  });
+  const tileIndexes = listIntervalIndexes(span, tileFrames);
 
   return (
     <Animated.View aria-hidden style={[styles.strip, originStyle]}>

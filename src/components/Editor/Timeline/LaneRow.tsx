@@ -28,7 +28,6 @@ interface LaneRowProps {
   /** Null unless the selection is this lane or on it. */
   selection: Selection | null;
   frameWindow: FrameWindow;
-  isImporting: boolean;
   onAppend: (laneId: string) => void;
 }
 
@@ -37,7 +36,7 @@ export function LaneRow({
   row,
   selection,
   frameWindow,
-  ...appendProps
+  onAppend,
 }: LaneRowProps): ReactElement {
   const liftStyle = useLiftStyle('lane', lane.id);
   const selectedClip =
@@ -75,7 +74,7 @@ export function LaneRow({
             }
           />
         ))}
-        {canAppendTo(lane) && <AppendButton lane={lane} {...appendProps} />}
+        {canAppendTo(lane) && <AppendButton lane={lane} onAppend={onAppend} />}
         {selectedClip && (
           <ClipSelection
             key={selectedClip.id}

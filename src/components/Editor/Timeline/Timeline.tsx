@@ -30,7 +30,7 @@ const FOLDED_HEIGHT_PT = RULER_HEIGHT_PT + ROW_HEIGHT_PT + SPACING.xs;
 export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
   const {colors} = useAppTheme();
   const selection = useEditor(state => state.selection);
-  const {isImporting, importToLaneEnd} = useMediaImport();
+  const {importToLaneEnd} = useMediaImport();
   const [size, handleLayout] = useLayoutSize();
   const layout = useTimelineLayout(size, isFolded);
   const {values, rows, selectedRow} = layout;
@@ -38,9 +38,7 @@ export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
   const visibleRows = useVisibleRows(layout);
 
   function handleAppend(laneId: string): void {
-    if (!isImporting) {
-      importToLaneEnd('photos', laneId);
-    }
+    importToLaneEnd('photos', laneId);
   }
 
   const gesture = useTimelineGestures(layout, handleAppend);
@@ -79,7 +77,7 @@ export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
                     row={row}
                     selection={row === selectedRow ? selection : null}
                     frameWindow={frameWindow}
-                    isImporting={isImporting}
+
                     onAppend={handleAppend}
                   />
                 ))}

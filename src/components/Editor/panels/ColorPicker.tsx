@@ -7,11 +7,10 @@ import SpectrumPicker, {
 } from 'reanimated-color-picker';
 import {Chip} from '@/components/ui/Chip';
 import {ScrollRow} from '@/components/ui/ChipRow';
-import {PressableView} from '@/components/ui/PressableView';
+import {Swatch} from '@/components/ui/Swatch';
 import {SWATCHES} from '@/data/swatches';
 import {colorSchema} from '@/engine/film/fieldSchemas';
 import {useEditor} from '@/hooks/editor/useEditorSession';
-import {useAppTheme} from '@/hooks/useAppTheme';
 import {RADIUS, SPACING, TOUCH_TARGET_PT} from '@/theme/metrics';
 
 const SPECTRUM_HEIGHT_PT = 84;
@@ -36,7 +35,6 @@ export function ColorPicker({
   onChange,
   onCommit,
 }: ColorPickerProps): ReactElement {
-  const {colors} = useAppTheme();
   const setTextEntry = useEditor(state => state.setTextEntry);
 
   function normalizeHex(text: string): string {
@@ -72,28 +70,15 @@ export function ColorPicker({
           onPress={handleHexPress}
         />
         <View role="radiogroup" aria-label="Swatches" style={styles.swatches}>
-          {SWATCHES.map(({name, color}) => {
-            const isSelected = color === value.toUpperCase();
-            return (
-              <PressableView
-                key={name}
-                role="radio"
-                aria-label={name}
-                aria-checked={isSelected}
-                onPress={() => commitColor(color)}
-                style={[
-                  styles.swatchRing,
-                  isSelected && {borderColor: colors.accent},
-                ]}>
-                <View
-                  style={[
-                    styles.swatch,
-                    {backgroundColor: color, borderColor: colors.track},
-                  ]}
-                />
-              </PressableView>
-            );
-          })}
+          {SWATCHES.map(({name, color}) => (
+            <Swatch
+              key={name}
+              name={name}
+              color={color}
+              isSelected={color === value.toUpperCase()}
+              onPress={() => commitColor(color)}
+            />
+          ))}
         </View>
       </ScrollRow>
       <SpectrumPicker
@@ -118,14 +103,6 @@ export function ColorPicker({
 
 const styles = StyleSheet.create({
   swatches: {flexDirection: 'row'},
-  swatchRing: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.pill,
-  },
-  swatch: {width: 32, height: 32, borderWidth: 1, borderRadius: RADIUS.pill},
   spectrum: {
     flexDirection: 'row',
     gap: SPACING.sm,

@@ -43,6 +43,7 @@ function createClipSubject(
   return {
     listFrames,
     snapTargets: listTimelineSnapTargets(detachClip(project, id), id, []),
+    movedClipId: id,
     createEdit(frameOffset, fingerRow) {
       const startFrame = originFrame + frameOffset;
       const row = isFolded

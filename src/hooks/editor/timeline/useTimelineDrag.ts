@@ -4,6 +4,7 @@ import type {Project} from '@/engine/film/model';
 import {getFilmFrameCount} from '@/engine/film/time';
 import {getDistance} from '@/engine/geometry/point';
 import type {Point} from '@/engine/geometry/rect';
+import {listBeatFrames} from '@/engine/sound/analysis';
 import {useEditorSession} from '@/hooks/editor/useEditorSession';
 import {TOUCH_SLOP_PT, type DragSession} from '@/hooks/editor/usePointerDrag';
 import {useSnapHaptics} from '@/hooks/editor/useSnapHaptics';
@@ -23,6 +24,8 @@ export interface DragSubject {
   /** The frames that move with the finger and can snap, in a given film. Empty for a vertical drag. */
   listFrames(project: Project): number[];
   snapTargets: readonly number[];
+  /** The clip that moves whole, whose own beats are no targets. */
+  movedClipId?: string;
   /** `frameOffset` is whole and snapped; `row` is the fractional row under the finger. */
   createEdit(frameOffset: number, row: number): Edit;
 }
@@ -52,7 +55,7 @@ export function useTimelineDrag({
   size,
   maxScrollY,
 }: TimelineLayout): (origin: Point, subject: DragSubject) => DragSession {
-  const {documentStore, player} = useEditorSession();
+  const {documentStore, soundAnalysisStore, player} = useEditorSession();
   const isSnapEnabled = useSettings(settings => settings.snapTimeline);
   const createSnapHaptics = useSnapHaptics();
 
@@ -63,6 +66,11 @@ export function useTimelineDrag({
     const reportSnap = createSnapHaptics();
     const pointsPerFrame = values.pointsPerFrame.get();
     const originFrames = subject.listFrames(getProject());
+    const beatFrames = listBeatFrames(
+      getProject(),
+      soundAnalysisStore.getState().analyses,
+      subject.movedClipId,
+    );
     const originScrollFrame = player.getFrame();
     let scrollFrame = originScrollFrame;
     let scrollY = values.scrollY.get();
@@ -78,7 +86,7 @@ export function useTimelineDrag({
         (point.x - origin.x) / pointsPerFrame;
       const snap = findSnap(
         isSnapEnabled ? originFrames.map(frame => frame + rawOffset) : [],
-        [playheadFrame, ...subject.snapTargets],
+        [playheadFrame, ...subject.snapTargets, ...beatFrames],
         pointsPerFrame,
       );
       const frameOffset = Math.round(rawOffset + (snap?.offset ?? 0));

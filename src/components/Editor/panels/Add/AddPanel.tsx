@@ -1,7 +1,5 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
-import {PanelPrompt} from '@/components/Editor/panels/PanelPrompt';
 import {SHAPE_CHOICES} from '@/components/Editor/shapeChoices';
 import {useLayerInsertion} from '@/hooks/editor/useLayerInsertion';
 import {useMediaImport} from '@/hooks/editor/useMediaImport';
@@ -10,16 +8,9 @@ import {SPACING} from '@/theme/metrics';
 import {AddTile} from './AddTile';
 
 export function AddPanel(): ReactElement {
-  const {isImporting, importAtPlayhead} = useMediaImport();
+  const {importAtPlayhead} = useMediaImport();
   const {addPlainText} = useTextEditing();
   const {addShape, addAdjustment, addCamera} = useLayerInsertion();
-  if (isImporting) {
-    return (
-      <PanelPrompt icon="download" message="Importing…">
-        <ActivityIndicator aria-label="Importing" />
-      </PanelPrompt>
-    );
-  }
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.grid}>
       <AddTile
@@ -31,6 +22,11 @@ export function AddPanel(): ReactElement {
         icon="folder"
         label="Files"
         onPress={() => importAtPlayhead('files')}
+      />
+      <AddTile
+        icon="music"
+        label="Sound"
+        onPress={() => importAtPlayhead('sound')}
       />
       <AddTile icon="type" label="Text" onPress={addPlainText} />
       <AddTile icon="sliders" label="Adjustment" onPress={addAdjustment} />

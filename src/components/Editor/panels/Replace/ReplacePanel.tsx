@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import {PanelPrompt} from '@/components/Editor/panels/PanelPrompt';
 import {SelectLayerPrompt} from '@/components/Editor/panels/SelectLayerPrompt';
 import {Button} from '@/components/ui/Button';
@@ -9,9 +8,9 @@ import {useSelectedClip} from '@/hooks/editor/useSelection';
 import {SPACING} from '@/theme/metrics';
 
 export function ReplacePanel(): ReactElement {
-  const {isImporting, importReplacement} = useMediaImport();
+  const {importReplacement} = useMediaImport();
   const clip = useSelectedClip();
-  if (clip?.kind !== 'media') {
+  if (clip?.kind !== 'media' && clip?.kind !== 'sound') {
     return (
       <SelectLayerPrompt
         icon="refresh-cw"
@@ -24,26 +23,22 @@ export function ReplacePanel(): ReactElement {
     <PanelPrompt
       icon="refresh-cw"
       message="The clip keeps its place, keyframes and look.">
-      {isImporting ? (
-        <ActivityIndicator aria-label="Importing" />
-      ) : (
-        <View style={styles.sources}>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="image"
-            label="Photos"
-            onPress={() => importReplacement('photos', clip.id)}
-          />
-          <Button
-            isCompact
-            variant="secondary"
-            icon="folder"
-            label="Files"
-            onPress={() => importReplacement('files', clip.id)}
-          />
-        </View>
-      )}
+      <View style={styles.sources}>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="image"
+          label="Photos"
+          onPress={() => importReplacement('photos', clip.id)}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="folder"
+          label="Files"
+          onPress={() => importReplacement('files', clip.id)}
+        />
+      </View>
     </PanelPrompt>
   );
 }
