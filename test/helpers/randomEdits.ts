@@ -1,4 +1,12 @@
 import fc from 'fast-check';
+import {CAMERA_MOVES} from '@/data/cameraMoves';
+import {applyCameraMove} from '@/engine/edits/camera';
+import {ensureCamera, insertShape} from '@/engine/edits/compositingLayers';
+import {cutToBeat} from '@/engine/edits/cutToBeat';
+import {spreadInDepth} from '@/engine/edits/depth';
+import {detachSound} from '@/engine/edits/detachSound';
+import {insertSound} from '@/engine/edits/imports';
+import {setClipSpeed} from '@/engine/edits/speed';
 import {duplicateClip} from '@/engine/edits/duplicate';
 import {setAspect, setBackground} from '@/engine/edits/filmSettings';
 import {insertMedia, insertText} from '@/engine/edits/insert';
@@ -15,7 +23,7 @@ import {
   setCrop,
   setFraming,
 } from '@/engine/edits/media';
-import {createMaskSettings, setMask} from '@/engine/edits/masks';
+import {createMaskSettings, fillWithMedia, setMask} from '@/engine/edits/masks';
 import {closeGap, moveClip, moveClipToNewLane} from '@/engine/edits/move';
 import {deleteClip, deleteLane} from '@/engine/edits/remove';
 import {putInSequence} from '@/engine/edits/sequence';
@@ -88,6 +96,23 @@ const EDITS = {
       pick(['clip', 'lane']),
       createMaskSettings(otherClipId),
     ),
+  insertShape: (film, {newId, frame}) =>
+    insertShape(film, newId, 'star', frame),
+  insertSound: (film, {newId, pick, frame}) =>
+    insertSound(film, newId, pick(film.assets), frame),
+  detachSound: (film, {clipId, newId}) => detachSound(film, clipId, newId),
+  setSpeed: (film, {clipId, pick}) =>
+    setClipSpeed(film, clipId, pick([0.25, 0.7, 1, 3])),
+  cutToBeat: (film, {laneId, frame}) =>
+    cutToBeat(
+      film,
+      laneId,
+      Array.from({length: 40}, (_, index) => index * (7 + (frame % 20))),
+    ),
+  fillWithMedia: (film, {clipId, newId, pick}) =>
+    fillWithMedia(film, clipId, newId, pick(film.assets)),
+  spreadInDepth: (film, {newId}) => spreadInDepth(ensureCamera(film, newId)),
+  cameraMove: (film, {pick}) => applyCameraMove(film, pick(CAMERA_MOVES)),
   moveLane: (film, {laneId, laneIndex}) => moveLane(film, laneId, laneIndex),
   lockLane: (film, {laneId}) => toggleLaneFlag(film, laneId, 'locked'),
   hideLane: (film, {laneId}) => toggleLaneFlag(film, laneId, 'hidden'),

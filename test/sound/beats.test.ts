@@ -1,7 +1,8 @@
 import {expect, test} from '@jest/globals';
 import {analyzeSound} from '@/services/sound/analyzeSound';
 import {DRUM_PATTERNS, synthesizeDrums} from '../../dev/samples/drumPattern';
-import {createPcmSource, synthesizeSignal, synthesizeTone} from './signals';
+import {synthesizeSignal, synthesizeTone} from './signals';
+import {createPcmSource} from '../../dev/samples/pcmSource';
 
 const SECONDS = 12;
 const OFFSET_MS = 337;

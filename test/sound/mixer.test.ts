@@ -2,12 +2,8 @@ import {expect, test} from '@jest/globals';
 import {insertTransition} from '@/engine/edits/addTransition';
 import {Mixer} from '@/engine/sound/Mixer';
 import {buildClip, buildLane, buildProject} from '../helpers/films';
-import {
-  SAMPLE_RATE,
-  createPcmSource,
-  synthesizeSignal,
-  synthesizeTone,
-} from './signals';
+import {SAMPLE_RATE, synthesizeSignal, synthesizeTone} from './signals';
+import {createPcmSource} from '../../dev/samples/pcmSource';
 
 const SAMPLES_BY_ASSET_ID = {
   high: synthesizeSignal(3, () => 0.4),

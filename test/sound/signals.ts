@@ -17,11 +17,3 @@ export function synthesizeTone(seconds, frequency, amplitude) {
     time => amplitude * sin(2 * PI * frequency * time),
   );
 }
-
-export function createPcmSource(samples) {
-  return {
-    sampleCount: samples.length / 2,
-    readSamples: async (firstSample, sampleCount) =>
-      samples.subarray(firstSample * 2, (firstSample + sampleCount) * 2),
-  };
-}
