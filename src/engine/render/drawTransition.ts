@@ -1,12 +1,11 @@
 import type {SkCanvas, SkShader} from '@shopify/react-native-skia';
-import {drawLayer} from './drawLayer';
 import {
   createShaderPaint,
   fillWithShader,
   toSkiaBlendMode,
 } from './effects/blend';
-import {createEffectShader, renderOffscreen} from './shaders';
-import {BlendMode} from './skiaEnums';
+import {createEffectShader} from './shaders';
+import {createTransitionShader} from './transitions/transitionShader';
 import type {DrawContext, PlannedTransition} from './types';
 
 const MIX_SKSL = `
@@ -14,20 +13,6 @@ uniform shader from;
 uniform shader to;
 uniform float progress;
 half4 main(float2 point) { return mix(from.eval(point), to.eval(point), progress); }`;
-
-/** The transition's picture, in output pixels. Its inputs draw in normal blend. */
-function createTransitionShader(
-  item: PlannedTransition,
-  context: DrawContext,
-): SkShader {
-  const {resources, outputSize} = context;
-  const inputs = [item.from, item.to].map(layer =>
-    renderOffscreen(outputSize, resources, offscreen =>
-      drawLayer(offscreen, layer, context, BlendMode.SrcOver),
-    ),
-  );
-  return createEffectShader(MIX_SKSL, [item.progress], inputs, resources);
-}
 
 /** Draws a transition between two clips of one blend mode. `canvas` is in output pixels. */
 export function drawTransition(

@@ -4,8 +4,11 @@ import {colorSchema} from '@/engine/film/fieldSchemas';
 export const overlayPropsSchema = z.object({
   overlayId: z.string(),
   color: colorSchema,
+  /** From 0 to 100. */
   intensity: z.number(),
+  /** A factor of the loop's speed. */
   tempo: z.number(),
+  /** The pattern's scale, in percent. */
   size: z.number(),
 });
 
