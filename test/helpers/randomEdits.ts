@@ -7,6 +7,11 @@ import {spreadInDepth} from '@/engine/edits/depth';
 import {detachSound} from '@/engine/edits/detachSound';
 import {insertSound} from '@/engine/edits/imports';
 import {setClipSpeed} from '@/engine/edits/speed';
+import {
+  applyTransition,
+  applyTransitionToAllCuts,
+  resizeTransition,
+} from '@/engine/edits/applyTransition';
 import {duplicateClip} from '@/engine/edits/duplicate';
 import {setAspect, setBackground} from '@/engine/edits/filmSettings';
 import {insertMedia, insertText} from '@/engine/edits/insert';
@@ -25,6 +30,7 @@ import {
 } from '@/engine/edits/media';
 import {createMaskSettings, fillWithMedia, setMask} from '@/engine/edits/masks';
 import {closeGap, moveClip, moveClipToNewLane} from '@/engine/edits/move';
+import {changeOverlayPreset, insertOverlay} from '@/engine/edits/overlays';
 import {deleteClip, deleteLane} from '@/engine/edits/remove';
 import {putInSequence} from '@/engine/edits/sequence';
 import {splitClip} from '@/engine/edits/split';
@@ -34,6 +40,18 @@ import {updateClip} from '@/engine/edits/update';
 import {ASPECTS, EASINGS} from '@/engine/film/constants';
 
 const PROPERTIES = ['posX', 'posY', 'scale', 'rotation', 'opacity'];
+
+function createTransitionRequest({newId, pick, fraction}) {
+  return {
+    id: newId,
+    presetId: pick(['dissolve', 'cube-left', 'whip-up']),
+    frameCount: 100 * fraction,
+  };
+}
+
+function pickTransitionId(film, pick) {
+  return pick(film.lanes.flatMap(lane => lane.transitions))?.id;
+}
 
 function editClip(update) {
   return (film, input) =>
@@ -117,11 +135,27 @@ const EDITS = {
   lockLane: (film, {laneId}) => toggleLaneFlag(film, laneId, 'locked'),
   hideLane: (film, {laneId}) => toggleLaneFlag(film, laneId, 'hidden'),
   deleteLane: (film, {laneId}) => deleteLane(film, laneId),
-  removeTransition: (film, {pick}) =>
-    removeTransition(
+  insertOverlay: (film, {newId, pick, laneId}) =>
+    insertOverlay(film, newId, pick(['grain', 'rose-leak']), laneId),
+  changeOverlay: (film, {clipId}) =>
+    changeOverlayPreset(film, clipId, 'neon-leak'),
+  applyTransition: (film, input) =>
+    applyTransition(
       film,
-      pick(film.lanes.flatMap(lane => lane.transitions))?.id,
+      input.laneId,
+      input.frame,
+      createTransitionRequest(input),
     ),
+  applyTransitionToAllCuts: (film, input) =>
+    applyTransitionToAllCuts(
+      film,
+      input.laneId,
+      createTransitionRequest(input),
+    ),
+  resizeTransition: (film, {pick, fraction}) =>
+    resizeTransition(film, pickTransitionId(film, pick), 100 * fraction),
+  removeTransition: (film, {pick}) =>
+    removeTransition(film, pickTransitionId(film, pick)),
   setAspect: (film, {pick}) => setAspect(film, pick(ASPECTS)),
   setBackground: (film, {pick}) =>
     setBackground(film, pick(['#FFFFFF', '#203040'])),

@@ -5,7 +5,9 @@ import {setClipSpan} from './clipSpan';
 import {removeTransition} from './transitions';
 import {assertUnlocked, updateLane} from './update';
 
-const MIN_TRANSITION_SECONDS = 0.1;
+export const MIN_TRANSITION_SECONDS = 0.1;
+export const DEFAULT_TRANSITION_SECONDS = 0.5;
+export const MAX_TRANSITION_SECONDS = 3;
 const MIN_REMAINING_CLIP_SECONDS = 0.2;
 
 export function getMinTransitionFrameCount(fps: number): number {
