@@ -1,6 +1,7 @@
 import type {IconName} from '@/components/ui/Icon';
 import type {Asset, Clip} from '@/engine/film/model';
 import {findById} from '@/engine/film/queries';
+import {findOverlayPreset} from '@/engine/overlays/overlayProps';
 import {resolveShapeProps} from '@/engine/shapes/shapeProps';
 import {resolveTextProps} from '@/engine/text/textProps';
 import {SHAPE_CHOICES} from './shapeChoices';
@@ -34,6 +35,8 @@ function findClipName(
       return SHAPE_CHOICES.find(
         choice => choice.value === resolveShapeProps(clip.payload).shape,
       )?.label;
+    case 'overlay':
+      return findOverlayPreset(clip.payload.overlayId)?.name;
     default:
       return findById(assets, clip.assetId)?.name;
   }

@@ -10,11 +10,15 @@ const FRAME_INTERVAL_MS = 1000 / 24;
 const IDLE_RATIO = 0.5;
 const POSTPONE_MS = 250;
 
+export type TileRenderer = Pick<Renderer, 'render'>;
+
 /** A small film that shows one catalogue entry. */
 export interface TilePreview {
   project: Project;
   /** The first frame shown, and the one that stays while previews are paused. */
   posterMs: number;
+  /** For a film whose pictures are drawn, and not in the media store. */
+  renderer?: TileRenderer;
 }
 
 export interface Tile extends TilePreview {
@@ -90,6 +94,7 @@ export class TileScheduler {
 
   private async drawTile(tile: Tile, clock: TileClock): Promise<void> {
     const {project, posterMs, swapChain, shortSide} = tile;
+    const renderer = tile.renderer ?? this.renderer;
     const nowMs = Date.now();
     const elapsedMs = nowMs - (clock.startedAtMs ?? nowMs);
     const timeMs = (posterMs + elapsedMs) % getFilmDurationMs(project);
@@ -97,7 +102,7 @@ export class TileScheduler {
     try {
       await swapChain.drawAndPresent(
         getOutputSize(project.aspect, shortSide),
-        surface => this.renderer.render(project, timeMs, surface),
+        surface => renderer.render(project, timeMs, surface),
       );
       if (clock.startedAtMs === null && this.clocks.has(tile)) {
         clock.startedAtMs = Date.now();

@@ -66,7 +66,8 @@ export function LaneRow({
         {transitions.map(transition => (
           <TransitionBlock
             key={transition.id}
-            id={transition.id}
+            transition={transition}
+            isLocked={lane.locked}
             span={getTransitionSpan(lane, transition)}
             bounds={frameWindow}
             isSelected={

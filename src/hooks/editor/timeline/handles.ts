@@ -1,7 +1,6 @@
 import type {ClipEdge} from '@/engine/edits/clipSpan';
 import {indexKeyedFrames} from '@/engine/edits/keyframes';
 import type {Clip} from '@/engine/film/model';
-import {getEndFrame} from '@/engine/film/time';
 import type {Point} from '@/engine/geometry/rect';
 import {TOUCH_TARGET_PT} from '@/theme/metrics';
 import {getFrameAtX, getRowAtY} from './timelineLayout';
@@ -10,9 +9,10 @@ import {
   RULER_HEIGHT_PT,
   TRIM_HANDLE_WIDTH_PT,
 } from './timelineMetrics';
-import type {TimelineValues} from './timelineValues';
+import type {FrameSpan, TimelineValues} from './timelineValues';
+import {getClipSpan} from './useDraftSpans';
 
-/** A part of the selected clip that drags with no long press: a trim handle or a keyframe diamond. */
+/** A part of the selected clip or transition that drags with no long press: an edge or a keyframe diamond. */
 export interface ClipHandle {
   type: ClipEdge | 'keyframe';
   row: number;
@@ -21,20 +21,26 @@ export interface ClipHandle {
   offsetPt: number;
 }
 
-export function listClipHandles(clip: Clip, row: number): ClipHandle[] {
+export function listEdgeHandles(span: FrameSpan, row: number): ClipHandle[] {
   return [
     {
       type: 'start',
       row,
-      frame: clip.startFrame,
+      frame: span.startFrame,
       offsetPt: -TRIM_HANDLE_WIDTH_PT,
     },
     {
       type: 'end',
       row,
-      frame: getEndFrame(clip),
+      frame: span.endFrame,
       offsetPt: TRIM_HANDLE_WIDTH_PT,
     },
+  ];
+}
+
+export function listClipHandles(clip: Clip, row: number): ClipHandle[] {
+  return [
+    ...listEdgeHandles(getClipSpan(clip), row),
     ...[...indexKeyedFrames(clip).keys()].map((clipFrame): ClipHandle => ({
       type: 'keyframe',
       row,

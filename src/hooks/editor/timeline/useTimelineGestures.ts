@@ -4,8 +4,10 @@ import {
   type ComposedGesture,
 } from 'react-native-gesture-handler';
 import {useSelectedClip} from '@/hooks/editor/useSelection';
-import {listClipHandles} from './handles';
+import {useSelectedCut} from '@/hooks/editor/useSelectedCut';
+import {listClipHandles, listEdgeHandles} from './handles';
 import type {TimelineLayout} from './timelineLayout';
+import {getTransitionSpan} from './useDraftSpans';
 import {useHandleGesture} from './useHandleGesture';
 import {useMoveGesture} from './useMoveGesture';
 import {useScrollGesture} from './useScrollGesture';
@@ -18,12 +20,21 @@ export function useTimelineGestures(
   onAppend: (laneId: string) => void,
 ): ComposedGesture {
   const clip = useSelectedClip();
+  const cut = useSelectedCut();
   const {rows, selectedRow} = layout;
   const isLocked = rows[selectedRow]?.locked;
-  const handles = useMemo(
-    () => (clip && !isLocked ? listClipHandles(clip, selectedRow) : []),
-    [clip, isLocked, selectedRow],
-  );
+  const handles = useMemo(() => {
+    if (isLocked) {
+      return [];
+    }
+    if (cut?.transition) {
+      return listEdgeHandles(
+        getTransitionSpan(cut.lane, cut.transition),
+        selectedRow,
+      );
+    }
+    return clip ? listClipHandles(clip, selectedRow) : [];
+  }, [clip, cut, isLocked, selectedRow]);
   return useSimultaneousGestures(
     useScrollGesture(layout, handles),
     useZoomGesture(layout),
