@@ -42,10 +42,8 @@ export const sheetCommand: FilmCommand = {
       const sheets = harness.getCommands<typeof SheetModule>('sheet');
       const allNames = await sheets.listSheetNames(kind);
       const names = options.only?.split(',') ?? allNames;
-      if (names.length === 0 || names.some(name => !allNames.includes(name))) {
-        throw new Error(
-          `The sheets of "${kind}" are: ${allNames.join(', ') || 'none'}`,
-        );
+      if (names.some(name => !allNames.includes(name))) {
+        throw new Error(`The sheets of "${kind}" are: ${allNames.join(', ')}`);
       }
       await harness.selectFiles(footagePaths);
       const footageProjectId =

@@ -5,6 +5,7 @@ import {findAsset} from '@/engine/film/queries';
 import {roundToFrame} from '@/engine/film/time';
 import {getFitScale} from '@/engine/geometry/rect';
 import {getFontRegistry} from '@/engine/text/FontRegistry';
+import type {TilePreview} from '@/services/render/TileScheduler';
 import type {CatalogKind} from '../../film/catalog';
 import {services} from '../environment';
 import {SHEETS} from '../sheets/sheetSources';
@@ -14,7 +15,7 @@ const LABEL_SIZE = 13;
 const GAP = 3;
 
 export function listSheetNames(kind: CatalogKind): Promise<string[]> {
-  return Promise.resolve((SHEETS[kind] ?? []).map(sheet => sheet.name));
+  return Promise.resolve(SHEETS[kind].map(sheet => sheet.name));
 }
 
 /** Scales each clip to fill the frame, and extends it past `lastTimeMs`. */
@@ -45,7 +46,7 @@ export async function renderSheet(
   shortSide: number,
   footageProjectId: string | null,
 ): Promise<string> {
-  const {rows, timesMs} = SHEETS[kind]!.find(sheet => sheet.name === name)!;
+  const {rows, timesMs} = SHEETS[kind].find(sheet => sheet.name === name)!;
   const {gpu} = services.ports;
   const resources = services.renderResources;
   const backdrop = footageProjectId
@@ -54,8 +55,12 @@ export async function renderSheet(
         Math.max(...timesMs),
       )
     : null;
-  const films = await Promise.all(rows.map(row => row.createFilm(backdrop)));
-  const cellSize = getOutputSize(films[0].aspect, shortSide);
+  const films: Omit<TilePreview, 'posterMs'>[] = await Promise.all(
+    rows.map(row =>
+      backdrop ? {project: row.applyToFootage(backdrop)} : row.createPreview(),
+    ),
+  );
+  const cellSize = getOutputSize(films[0].project.aspect, shortSide);
   const columnWidth = cellSize.width + GAP;
   const rowHeight = cellSize.height + LABEL_HEIGHT;
   const cell = gpu.createSurface(cellSize);
@@ -74,7 +79,7 @@ export async function renderSheet(
   const renderer = services.createRenderer();
   for (const [rowIndex, film] of films.entries()) {
     for (const [columnIndex, timeMs] of timesMs.entries()) {
-      await renderer.render(film, timeMs, cell);
+      await (film.renderer ?? renderer).render(film.project, timeMs, cell);
       const x = columnIndex * columnWidth;
       const y = rowIndex * rowHeight + LABEL_HEIGHT;
       const label = `${columnIndex === 0 ? `${rows[rowIndex].label} · ` : ''}${timeMs} ms`;
