@@ -12,7 +12,7 @@ export const ATMOSPHERE_DESIGNS: readonly OverlayDesign[] = [
     maxShortSide: SOFT_SHORT_SIDE,
     body: `
       float2 curl = float2(sampleDrift(point * 3.1 + 11.0, 9.0), sampleDrift(point * 3.7 + 23.0, 8.0)) - 0.5;
-      float billow = sampleTurbulence(point * float2(2.8, 1.9) + 1.3 * curl, 5.0);
+      float billow = sampleTurbulence(float2(3.4 * point.x + point.y + 20.0, 2.4 * point.y) + 1.3 * curl, 7.0);
       float wisps = getBell(billow - 0.5, 0.035) * saturate(0.4 + 2.0 * curl.x);
       float thickness = 0.8 + 0.35 * clamp(point.y / extent.y, -1.0, 1.0);
       float density = (2.2 * smoothstep(0.38, 0.8, billow) + 0.4 * wisps) * thickness;
@@ -40,11 +40,11 @@ export const ATMOSPHERE_DESIGNS: readonly OverlayDesign[] = [
         float2 slanted = float2(point.x + point.y * (0.2 - 0.03 * layer), point.y);
         Particle drop = findFallingParticle(slanted * density, 21.0 + 11.0 * layer, layer);
         float width = 0.0045 / (1.0 + 0.7 * layer);
-        float profile = saturate(1.0 - abs(drop.offset.x) / density.x / (width + pixel)) * width / (width + 0.25 * pixel);
+        float profile = saturate(1.0 - abs(drop.offset.x) / density.x / (width + pixel)) * width / (width + 0.12 * pixel);
         float trail = saturate(1.0 - 16.0 * drop.offset.y * drop.offset.y);
         water += profile * trail * smoothstep(0.35, 1.0, drop.random.z);
       }
-      return addShadow(coverWith(color, 1.1 * water + 0.04), 0.15);`,
+      return addShadow(coverWith(color, 0.7 * water + 0.04), 0.15);`,
   },
   {
     name: 'Snow',

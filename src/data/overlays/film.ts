@@ -8,12 +8,12 @@ export const FILM_DESIGNS: readonly OverlayDesign[] = [
     maxShortSide: SOFT_SHORT_SIDE,
     body: `
       float emulsion = sampleTurbulence(point * float2(3.4, 2.2), 9.0);
-      float reach = 0.12 + 0.3 * min(extent.x, 0.9);
+      float reach = 0.45 * min(extent.x, 0.9);
       float leftFront = reach * getFlicker(7.0, 3.0) - abs(point.x + extent.x);
       float rightFront = reach * (0.3 + 0.6 * getWave(2.0, 0.1 + 0.2 * point.y)) - abs(point.x - extent.x);
-      float front = max(leftFront, rightFront) + 0.6 * (emulsion - 0.58);
+      float front = max(leftFront, rightFront) + 0.6 * (emulsion - 0.64);
       float streaks = 0.8 + 0.4 * sampleDrift(point * float2(60.0, 0.8), 40.0);
-      float heat = exp(front * 8.0) * streaks * (0.7 + 0.6 * getFlicker(70.0, 1.0));
+      float heat = exp(front * 9.5) * streaks * (0.7 + 0.6 * getFlicker(70.0, 1.0));
       float scorch = getBell(front - 0.05, 0.03);
       return addShadow(exposeLight(color * heat * (2.2 - 0.9 * scorch)), 0.7 * saturate(heat));`,
   },
@@ -95,17 +95,17 @@ export const FILM_DESIGNS: readonly OverlayDesign[] = [
     loopMs: 6000,
     body: `
       float tick = getTick(180.0);
-      float row = floor(point.y * 200.0);
+      float row = floor(point.y * 320.0);
       float3 line = hashCell(float2(row, tick));
       float height = point.y / extent.y;
       float tracking = getBell((fract(0.4 * height - phase + 0.8) - 0.5) * extent.y, 0.018);
       float headSwitch = getBell(point.y - extent.y, 0.035);
-      float dashes = sampleNoise(float2(point.x * (8.0 + 50.0 * line.x) + line.y * 90.0, row));
+      float dashes = sampleNoise(float2(point.x * (10.0 + 90.0 * line.x) + line.y * 90.0, row));
       float damage = max(max(tracking, headSwitch), 0.6 * step(0.99, line.z));
-      float dropout = smoothstep(0.0, 0.2, dashes - 1.0 + 0.6 * damage);
+      float dropout = 0.85 * smoothstep(0.0, 0.35, dashes - 1.0 + 0.6 * damage);
       float chroma = sampleNoise(float2(point.x * 2.5 + tick * 3.0, point.y * 45.0 + tick * 7.0));
       float3 bleed = mix(float3(0.1, 1.0, 0.6), float3(1.0, 0.1, 0.8), smoothstep(0.2, 0.8, chroma));
-      float4 haze = coverWith(mix(bleed, color, 0.55), 0.17 + 0.07 * dashes);
+      float4 haze = coverWith(mix(bleed, color, 0.7), 0.15 + 0.07 * dashes);
       float scanline = 0.5 + 0.5 * sin(point.y * TAU * 100.0) * saturate(2.0 - 300.0 * pixel);
       return addShadow(mix(haze, float4(0.5 + 0.5 * color, 1.0), dropout), 0.2 * scanline + 0.3 * damage * line.x);`,
   },

@@ -140,11 +140,12 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   {
     name: 'Clouds',
     body: `
-      float cloud = sampleFractalNoise(point * (3.4 - 1.8 * progress) + 3.0);
+      float2 sky = point * (3.4 - 1.8 * progress) + 3.0;
+      float cloud = sampleFractalNoise(sky) + 0.06 * sampleNoise(sky * 15.0) - 0.03;
       float amount = sweepFront(cloud * 1.8 - 0.4, 1.1);
       float density = 4.0 * amount * (1.0 - amount);
       half4 color = mixInputs(point, smoothstep(0.35, 0.65, amount));
-      return paintColor(color, mix(float3(0.78, 0.84, 0.94), float3(1.15), cloud), density * density);`,
+      return paintColor(color, mix(float3(0.66, 0.73, 0.86), float3(1.0), smoothstep(0.2, 0.75, cloud)), density * density);`,
   },
   {
     name: 'Daydream',

@@ -46,8 +46,8 @@ export const MOTION_DESIGNS: readonly TransitionDesign[] = [
     name: 'Bounce',
     body: `
       float fall = getRamp(0.0, 0.42, progress);
-      float firstHop = getRamp(0.42, 0.8, progress);
-      float secondHop = getRamp(0.8, 0.98, progress);
+      float firstHop = getRamp(0.42, 0.78, progress);
+      float secondHop = getRamp(0.78, 0.94, progress);
       float height = 1.0 - fall * fall + 0.8 * firstHop * (1.0 - firstHop) + 0.16 * secondHop * (1.0 - secondHop);
       float2 card = point + float2(0.0, 2.0 * extent.y * height);
       return stackCard(sampleTo(card), getFrameDistance(card), shadeColor(sampleFrom(point), 1.0 - 0.5 * eased));`,
@@ -157,9 +157,9 @@ export const MOTION_DESIGNS: readonly TransitionDesign[] = [
   {
     name: 'Wheel',
     body: `
-      float2 hub = float2(0.0, extent.y + 2.5 * extent.x);
-      float2 spoke = rotatePoint(point - hub, 0.8 * eased);
-      float2 nextSpoke = rotatePoint(spoke, -0.8);
+      float2 hub = float2(0.0, extent.y + 4.0 * extent.x);
+      float2 spoke = rotatePoint(point - hub, 0.5 * eased);
+      float2 nextSpoke = rotatePoint(spoke, -0.5);
       float index = step(abs(nextSpoke.x), abs(spoke.x));
       float2 card = mix(spoke, nextSpoke, index) + hub;
       return mixInputs(card, index) * getCoverage(getCardDistance(card));`,

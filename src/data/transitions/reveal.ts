@@ -117,7 +117,7 @@ export const REVEAL_DESIGNS: readonly TransitionDesign[] = [
       float2 local = length(even) < length(odd) ? even : odd;
       float field = max(abs(local.x), dot(abs(local), float2(0.5, 0.866)));
       float amount = staggerProgress(getRadius(point - local), 0.55);
-      return mix(shadeColor(sampleFrom(point), 1.0 - 0.6 * amount), sampleTo(point), growRegion(field, 0.09, amount));`,
+      return revealIncoming(point, growRegion(field, 0.09, amount));`,
   },
   {
     name: 'Triangles',
@@ -146,16 +146,16 @@ export const REVEAL_DESIGNS: readonly TransitionDesign[] = [
       float spin = (mod(ring, 2.0) - 0.5) * amount;
       float arc = abs(fract(getTurn(point) + hashIndex(ring).x + spin) - 0.5) * TAU * radius;
       float2 offset = float2(max(arc - PI * radius * amount, 0.0), radius - (ring + 0.5) / 8.0);
-      return revealIncoming(point, growRegion(length(offset), 0.0625, 0.8 * smoothstep(0.0, 0.15, amount) + 0.2 * amount));`,
+      return revealIncoming(point, growRegion(length(offset), 0.0625, 0.7 * smoothstep(0.0, 0.15, amount) + 0.3 * amount * amount));`,
   },
   {
     name: 'Chevrons',
     body: `
-      float field = (point.x + extent.x + abs(point.y)) * 0.7071;
       float limit = (2.0 * extent.x + extent.y) * 0.7071;
-      float leader = growRegion(field, limit, staggerProgress(0.0, 0.2)) - growRegion(field, limit, staggerProgress(0.2, 0.2));
-      float follower = growRegion(field, limit, staggerProgress(0.45, 0.2)) - growRegion(field, limit, staggerProgress(0.8, 0.2));
-      half4 color = mixInputs(point, leader + follower + growRegion(field, limit, staggerProgress(1.0, 0.2)));
+      float ahead = (point.x + extent.x + abs(point.y)) * 0.7071 - mix(-pixel, limit + pixel, mix(progress, eased, 0.4)) + 0.1 * peak;
+      float leader = getCoverage(abs(ahead - 0.24 * peak) - 0.025 * peak + pixel);
+      float follower = getCoverage(abs(ahead - 0.1 * peak) - 0.05 * peak + pixel);
+      half4 color = revealIncoming(point, saturate(leader + follower + getCoverage(ahead)));
       return addLight(color, float3(0.6 * leader + 0.25 * follower));`,
   },
   {
@@ -194,10 +194,10 @@ export const REVEAL_DESIGNS: readonly TransitionDesign[] = [
     body: `
       float2 heading = float2(-0.866, 0.5);
       float across = dot(point, getPerpendicular(heading)) * 11.0;
-      float offset = (fract(across) - 0.5) / 11.0;
-      float cap = 0.0455 - sqrt(max(0.00207 - offset * offset, 0.0));
       float amount = staggerProgress(hashIndex(floor(across)).x, 0.4);
-      float reach = getReach(heading);
-      return revealIncoming(point, growRegion(dot(point, heading) + reach + cap, 2.0 * reach + 0.046, amount));`,
+      float pastTip = dot(point, heading) - (2.0 * amount - 1.0) * (getReach(heading) + 0.05);
+      float2 offset = float2(max(pastTip, 0.0), (fract(across) - 0.5) / 11.0);
+      float thickness = 0.7 * smoothstep(0.0, 0.1, amount) + 0.3 * smoothstep(0.4, 0.95, progress);
+      return revealIncoming(point, growRegion(length(offset), 0.0455, thickness));`,
   },
 ];

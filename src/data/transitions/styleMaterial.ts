@@ -53,7 +53,7 @@ export const MATERIAL_DESIGNS: readonly TransitionDesign[] = [
       float gap = 0.5 * travel * dot(heading, crackNormal);
       float2 shard = point - heading * travel * (crack > 0.5 * gap ? 1.5 : 1.0);
       float edgeDistance = max(max(-dot(shard, firstEdge), dot(shard, lastEdge)), min(crack, gap - crack)) - 0.5 * pixel;
-      float glint = (0.7 * getCoverage(-edgeDistance - 0.004) + 0.25 * random.z * random.z) * min(4.0 * peak, 1.0);
+      float glint = ((0.25 + 0.5 * random.x) * saturate(1.0 + edgeDistance / (0.003 + pixel)) + 0.25 * random.z * random.z) * min(4.0 * peak, 1.0);
       half4 below = shadeColor(sampleTo(point), 0.4 + 0.6 * brisk);
       return mix(below, addLight(sampleFrom(shard), float3(0.85, 0.95, 1.0) * glint), getCoverage(edgeDistance));`,
   },
@@ -99,11 +99,11 @@ export const MATERIAL_DESIGNS: readonly TransitionDesign[] = [
   {
     name: 'Melt',
     body: `
-      float drip = 0.6 * sampleLineNoise(point.x * 3.0) + 0.4 * sampleLineNoise(point.x * 5.0 + 7.0) * sqrt(0.55 + 0.45 * sin(point.x * 34.0));
+      float drip = 0.6 * sampleLineNoise(point.x * 3.0) + 0.4 * sampleLineNoise(point.x * 5.0 + 7.0) * sqrt(0.55 + 0.45 * sin(point.x * 34.0 + 2.5 * sin(point.x * 9.0)));
       float sag = (2.0 * extent.y + 8.0 * pixel) * progress * progress * (1.0 + drip);
       float depth = point.y + extent.y - sag;
       float2 dragged = float2(point.x, point.y - sag * (1.0 - 0.4 * saturate(depth / extent.y)));
-      half4 wax = addLight(sampleFrom(dragged), float3(0.4 * peak * getBell(depth - 0.025, 0.016)));
+      half4 wax = addLight(sampleFrom(dragged), float3(0.25 * peak * getBell(depth - 0.012, 0.01)));
       return stackCard(wax, -depth / (1.0 + 3.0 * brisk), sampleTo(point));`,
   },
   {
@@ -122,7 +122,7 @@ export const MATERIAL_DESIGNS: readonly TransitionDesign[] = [
     body: `
       float needles = abs(sampleNoise(rotatePoint(point, 0.5) * float2(90.0, 22.0)) - sampleNoise(rotatePoint(point, 2.1) * float2(80.0, 18.0)));
       float order = 0.6 * (1.0 - getRadius(point)) + 0.25 * sampleNoise(point * 7.0) + 0.2 * needles;
-      float ice = smoothstep(0.0, 0.12, 0.3 * peak + 0.75 * easeIn(peak * peak) - order);
+      float ice = smoothstep(0.0, 0.12, 0.75 * peak + 0.2 * easeIn(peak) - order);
       half4 color = mixInputs(point + (needles - 0.25) * 0.035 * ice, smoothstep(0.38, 0.62, progress));
       return addLight(color, float3(0.68, 0.85, 1.0) * ice * (0.25 + 0.4 * getRadius(point) + 0.45 * easeIn(1.0 - needles)));`,
   },
@@ -144,10 +144,12 @@ export const MATERIAL_DESIGNS: readonly TransitionDesign[] = [
       float2 local = fract(grid) - 0.5;
       float2 facet = abs(local.x) > abs(local.y) ? float2(sign(local.x), 0.0) : float2(0.0, sign(local.y));
       float3 random = hashCell(floor(grid) * 3.0 + facet);
+      float edgeDistance = min(0.5 - max(abs(local.x), abs(local.y)), 0.7 * abs(abs(local.x) - abs(local.y))) / 4.0;
       float2 refracted = point + (facet * 0.08 + (random.xy - 0.5) * 0.2) * peak;
       half4 color = mixInputs(mirrorPoint(refracted), smoothstep(0.0, 0.2, progress - 0.25 - 0.3 * random.z));
       float glint = getBell(random.x + 0.5 * local.y - 2.0 * progress + 0.5, 0.18);
       color = shadeColor(color, 1.0 - 0.2 * peak * (facet.x + facet.y));
-      return addLight(color, (0.6 + 0.4 * getSpectrum(random.y + local.x)) * 0.6 * glint * peak);`,
+      float bevel = 0.8 * getCoverage(edgeDistance - 0.0012);
+      return addLight(color, (0.6 + 0.4 * getSpectrum(random.y + local.x)) * 0.6 * glint * peak + bevel * peak);`,
   },
 ];

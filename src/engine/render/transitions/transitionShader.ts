@@ -15,8 +15,8 @@ import {createInputShader, getUnitBounds} from './inputShader';
 
 /** A blurred frame is drawn at this short side at most, in pixels, and enlarged. */
 const BLURRED_SHORT_SIDE = 432;
-/** Within this much progress of either end, a transition is drawn sharp and at full size. */
-const SHARP_MARGIN = 0.1;
+/** Within this much progress of either end the blur is negligible, and the frame is drawn at full size. */
+const SHARP_MARGINS: Record<BlurKernel, number> = {streak: 0.14, disc: 0.06};
 
 /** The uniforms `tapsAlong` and `tapsAcross` for four taps, evenly spaced over `length`. */
 function createLineTaps(length: number): number[] {
@@ -70,7 +70,10 @@ export function createTransitionShader(
   const {resources, outputSize} = context;
   const preset = getTransitionPreset(transition.presetId);
   const blur =
-    Math.min(progress, 1 - progress) > SHARP_MARGIN ? preset.blur : undefined;
+    preset.blur &&
+    Math.min(progress, 1 - progress) > SHARP_MARGINS[preset.blur.kernel]
+      ? preset.blur
+      : undefined;
   const size = blur
     ? limitShortSide(outputSize, BLURRED_SHORT_SIDE)
     : outputSize;
