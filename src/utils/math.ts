@@ -10,3 +10,7 @@ export function lerp(from: number, to: number, progress: number): number {
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
+
+export function isNearlyInteger(value: number): boolean {
+  return Math.abs(value - Math.round(value)) < 1e-5;
+}

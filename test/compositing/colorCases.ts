@@ -121,11 +121,13 @@ export const colorCases = {
 
   async 'exposure is one stop per 50 in linear light'(backend) {
     for (const exposure of [-100, -50, 50, 100]) {
-      assertColor(
-        await gradeColor(backend, SOURCE, {exposure}),
-        SOURCE.map(value => applyExposure(value, exposure / 50)),
-        1,
-      );
+      for (const color of [SOURCE, [2, 5, 8], [12, 18, 25]]) {
+        assertColor(
+          await gradeColor(backend, color, {exposure}),
+          color.map(value => applyExposure(value, exposure / 50)),
+          1,
+        );
+      }
     }
   },
 

@@ -65,3 +65,12 @@ export function transformPoint(m: Matrix3, {x, y}: Point): Point {
     y: (m[3] * x + m[4] * y + m[5]) / w,
   };
 }
+
+/** Whether `m` maps every upright rectangle to an upright rectangle. */
+export function isAxisAligned(m: Matrix3): boolean {
+  return (
+    m[6] === 0 &&
+    m[7] === 0 &&
+    ((m[1] === 0 && m[3] === 0) || (m[0] === 0 && m[4] === 0))
+  );
+}

@@ -6,10 +6,12 @@ import type {
 } from '@shopify/react-native-skia';
 import type {Size} from '@/engine/geometry/rect';
 import {LruCache} from '@/utils/LruCache';
-import {SurfacePool} from './SurfacePool';
+import type {OffscreenCapture} from './shaders';
+import {BYTES_PER_PIXEL, SurfacePool} from './SurfacePool';
 import type {Disposable, SkiaApi} from './types';
 
 const MAX_CACHED_OBJECT_COUNT = 256;
+const MAX_CAPTURE_BYTES = 24 * 1024 * 1024;
 const MAX_SCRATCH_BYTES = 160 * 1024 * 1024;
 
 /** Owns the Skia objects that drawing needs, for one scope or across frames. */
@@ -20,6 +22,9 @@ export class RenderResources {
   private readonly effects = new Map<string, SkRuntimeEffect>();
   private readonly cachedObjects = new LruCache<unknown, Disposable>(value =>
     value.dispose(),
+  );
+  private readonly cachedCaptures = new LruCache<string, OffscreenCapture>(
+    capture => capture.dispose(),
   );
   private readonly scopedObjects: Disposable[] = [];
 
@@ -55,6 +60,24 @@ export class RenderResources {
     return value;
   }
 
+  /** Keeps a rendered picture of `size` across frames. */
+  getCachedCapture(
+    key: string,
+    size: Size,
+    createCapture: () => OffscreenCapture,
+  ): OffscreenCapture {
+    let capture = this.cachedCaptures.get(key);
+    if (!capture) {
+      capture = createCapture();
+      this.cachedCaptures.add(
+        key,
+        capture,
+        size.width * size.height * BYTES_PER_PIXEL,
+      );
+    }
+    return capture;
+  }
+
   /** Disposes `value` when the innermost `runInScope` returns. */
   addToScope<Value extends Disposable>(value: Value): Value {
     this.scopedObjects.push(value);
@@ -80,6 +103,7 @@ export class RenderResources {
   /** Call between frames. */
   trimCaches(): void {
     this.cachedObjects.trimToCost(MAX_CACHED_OBJECT_COUNT);
+    this.cachedCaptures.trimToCost(MAX_CAPTURE_BYTES);
     this.surfaces.trimToBytes(MAX_SCRATCH_BYTES);
   }
 }

@@ -151,7 +151,7 @@ export function drawLayer(
   ) {
     return;
   }
-  const style = {opacity: layer.opacity, blendMode};
+  const style = {opacity: layer.opacity, blendMode, isDirect: true};
   const isSharp = getBlurSigma(layer.blur, context.outputScale) === 0;
   const isShader = 'createShader' in painter;
   const needsNoColorPass =

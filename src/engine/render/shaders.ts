@@ -11,11 +11,14 @@ const PASS_THROUGH_SKSL = `
 uniform shader source;
 half4 main(float2 point) { return source.eval(point); }`;
 
-export function createImageShader(image: SkImage): SkShader {
+export function createImageShader(
+  image: SkImage,
+  filterMode = FilterMode.Linear,
+): SkShader {
   return image.makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
-    FilterMode.Linear,
+    filterMode,
     MipmapMode.None,
   );
 }
@@ -23,14 +26,18 @@ export function createImageShader(image: SkImage): SkShader {
 /** Wraps an upright `image` as a frame. Releasing the frame disposes the image. */
 export function createImageFrame(image: SkImage): SourceFrame {
   const shader = createImageShader(image);
+  let nearestShader: SkShader | undefined;
   return {
     shader,
+    getNearestShader: () =>
+      (nearestShader ??= createImageShader(image, FilterMode.Nearest)),
     width: image.width(),
     height: image.height(),
     rotation: 0,
     mirrored: false,
     release() {
       shader.dispose();
+      nearestShader?.dispose();
       image.dispose();
     },
   };

@@ -22,6 +22,8 @@ export interface Disposable {
 export interface SourceFrame extends Size {
   /** Premultiplied sRGB over [0, width] × [0, height], linearly filtered and clamped at the edges. */
   shader: SkShader;
+  /** The same picture unfiltered, which is cheaper where its pixels map one to one. The frame owns it. */
+  getNearestShader?(): SkShader;
   /** The clockwise rotation that makes the frame upright. */
   rotation: 0 | 90 | 180 | 270;
   /** Whether the frame is flipped horizontally after the rotation. */
@@ -100,7 +102,12 @@ interface BasePainter {
 
 /** A layer that is one shader over its bounds, so grade, opacity and blend need no offscreen pass. */
 export interface ShaderPainter extends BasePainter {
-  createShader(layer: PlannedLayer, context: DrawContext): SkShader;
+  /** `isDirect` says that the shader is evaluated once at the centre of each output pixel. */
+  createShader(
+    layer: PlannedLayer,
+    context: DrawContext,
+    isDirect?: boolean,
+  ): SkShader;
 }
 
 /** A layer made of canvas calls. It draws in its own plane, in normal blend, at `opacity`. */

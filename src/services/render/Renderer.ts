@@ -190,6 +190,7 @@ export class Renderer {
     return {
       ...frame,
       shader: copy.shader,
+      getNearestShader: copy.getNearestShader,
       release() {
         copy.release();
         resources.surfaces.returnSurface(surface);

@@ -1,7 +1,7 @@
 import type {SkCanvas, SkShader} from '@shopify/react-native-skia';
 import type {Rect, Size} from '@/engine/geometry/rect';
 import type {RenderResources} from '@/engine/render/RenderResources';
-import {createEffectShader} from '@/engine/render/shaders';
+import {captureOffscreen, createEffectShader} from '@/engine/render/shaders';
 import {fillWithShader} from './blend';
 import {captureBounds, placeOverBounds} from './region';
 
@@ -10,12 +10,14 @@ const MIN_SIGMA = 0.28;
 /** A larger blur runs at a lower resolution, so the kernel never exceeds nine samples. */
 const MAX_WORKING_SIGMA = 2.8;
 const MAX_PAIR_COUNT = 4;
+/** In project pixels. It bounds the passes for a value from a package. */
+const MAX_BLUR = 2000;
 /** The variance, in working pixels, that box downsampling (1/12) and bilinear upsampling (1/6) add. */
 const RESAMPLING_VARIANCE = 0.25;
 
 /** The sigma in output pixels of a `blur` in project pixels; 0 when it is too small to see. */
 export function getBlurSigma(blur: number, outputScale: number): number {
-  const sigma = (blur / 2) * outputScale;
+  const sigma = (Math.min(blur, MAX_BLUR) / 2) * outputScale;
   return sigma < MIN_SIGMA ? 0 : sigma;
 }
 
@@ -81,31 +83,34 @@ function resampleShader(
   );
 }
 
-/**
- * Captures what `draw` puts inside `bounds` and returns it, in output pixels, under
- * a Gaussian blur of `sigma`, which may be 0. Pixels at the edge of `bounds` repeat outward.
- */
-export function renderBlurred(
+/** The size of each pass before the kernel runs. The first halving is free: the capture itself is made at half size. */
+function listPassSizes(bounds: Rect, sigma: number): Size[] {
+  const sizes: Size[] = [];
+  for (let remaining = sigma; remaining > MAX_WORKING_SIGMA; remaining /= 2) {
+    sizes.push(halveSize(sizes[sizes.length - 1] ?? bounds));
+  }
+  return sizes.length > 0 ? sizes : [bounds];
+}
+
+/** Returns a shader in the pixels of the last pass. */
+function runBlurPasses(
   bounds: Rect,
   sigma: number,
   resources: RenderResources,
   draw: (canvas: SkCanvas) => void,
 ): SkShader {
-  const halvingCount = Math.max(
-    0,
-    Math.ceil(Math.log2(sigma / MAX_WORKING_SIGMA)),
-  );
-  // The first halving is free: the capture itself is made at half size.
-  let size = halvingCount > 0 ? halveSize(bounds) : bounds;
+  const [captureSize, ...reducedSizes] = listPassSizes(bounds, sigma);
+  let size = captureSize;
   let shader = captureBounds(bounds, size, resources, draw);
-  for (let count = 1; count < halvingCount; count++) {
-    shader = resampleShader(shader, size, halveSize(size), resources);
-    size = halveSize(size);
+  for (const reducedSize of reducedSizes) {
+    shader = resampleShader(shader, size, reducedSize, resources);
+    size = reducedSize;
   }
 
   function blurAlongAxis(direction: number[], scale: number): SkShader {
     const variance =
-      (sigma * scale) ** 2 - (halvingCount > 0 ? RESAMPLING_VARIANCE : 0);
+      (sigma * scale) ** 2 -
+      (sigma > MAX_WORKING_SIGMA ? RESAMPLING_VARIANCE : 0);
     const {source, uniforms} = createKernel(Math.sqrt(variance));
     return resampleShader(
       createEffectShader(
@@ -124,5 +129,31 @@ export function renderBlurred(
     shader = blurAlongAxis([1, 0], size.width / bounds.width);
     shader = blurAlongAxis([0, 1], size.height / bounds.height);
   }
+  return shader;
+}
+
+/**
+ * Captures what `draw` puts inside `bounds` and returns it, in output pixels, under a Gaussian blur
+ * of `sigma`, which may be 0. Pixels at the edge of `bounds` repeat outward. With a `cacheKey`,
+ * which must determine the result, that result is kept across frames.
+ */
+export function renderBlurred(
+  bounds: Rect,
+  sigma: number,
+  resources: RenderResources,
+  draw: (canvas: SkCanvas) => void,
+  cacheKey?: string,
+): SkShader {
+  const [size] = listPassSizes(bounds, sigma).slice(-1);
+  const runPasses = (): SkShader =>
+    runBlurPasses(bounds, sigma, resources, draw);
+  const shader =
+    cacheKey === undefined
+      ? runPasses()
+      : resources.getCachedCapture(cacheKey, size, () =>
+          captureOffscreen(size, resources, canvas =>
+            fillWithShader(canvas, runPasses(), resources),
+          ),
+        ).shader;
   return placeOverBounds(shader, size, bounds, resources);
 }

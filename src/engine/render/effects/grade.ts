@@ -10,6 +10,7 @@ import type {RenderResources} from '@/engine/render/RenderResources';
 import {createEffectShader} from '@/engine/render/shaders';
 import {clamp} from '@/utils/math';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
+import {LINEAR_GAIN_SKSL, getLinearGainUniforms} from './linearGain';
 
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 export const LUMA_SKSL = `float3(${LUMA_WEIGHTS.join(', ')})`;
@@ -23,8 +24,7 @@ const STAGES: {keys: (keyof Grade)[]; sksl: string}[] = [
   {
     keys: ['exposure', 'temperature', 'tint'],
     sksl: `
-  float3 linear = gain * mix(color / 12.92, pow((color + 0.055) / 1.055, float3(2.4)), step(0.04045, color));
-  color = saturate(mix(linear * 12.92, 1.055 * pow(linear, float3(1.0 / 2.4)) - 0.055, step(0.0031308, linear)));`,
+  color = saturate(applyLinearGain(color));`,
   },
   {
     // Scales by a function of luma, which keeps hue. The coefficients keep the tone curve monotonic.
@@ -93,8 +93,7 @@ const getGradeProgram = memoizeByIdentity(
       clamp(grade[key] / 100, -1, 1);
     return {
       source: `
-uniform shader source;
-uniform float3 gain;
+uniform shader source;${LINEAR_GAIN_SKSL}
 uniform float highlights, shadows, contrast, saturation, vignette;
 uniform float3x3 toUnitBox;
 half4 main(float2 point) {
@@ -103,10 +102,12 @@ half4 main(float2 point) {
   return half4(color * texel.a, texel.a);
 }`,
       uniforms: [
-        ...getChannelGains(
-          getAmount('exposure'),
-          getAmount('temperature'),
-          getAmount('tint'),
+        ...getLinearGainUniforms(
+          getChannelGains(
+            getAmount('exposure'),
+            getAmount('temperature'),
+            getAmount('tint'),
+          ),
         ),
         ...(['highlights', 'shadows', 'contrast', 'saturation'] as const).map(
           getAmount,

@@ -1,5 +1,6 @@
 import {
   createPlacementMatrix,
+  isAxisAligned,
   multiplyMatrix3,
   type Matrix3,
 } from '@/engine/geometry/matrix3';
@@ -7,6 +8,7 @@ import type {Rect} from '@/engine/geometry/rect';
 import {getMediaPlacement} from '@/engine/render/mediaPlacement';
 import {createEffectShader, transformShader} from '@/engine/render/shaders';
 import type {ShaderPainter, SourceFrame} from '@/engine/render/types';
+import {isNearlyInteger} from '@/utils/math';
 
 /** Grey diagonal stripes behind a slashed circle. */
 const MISSING_MEDIA_SKSL = `
@@ -40,20 +42,40 @@ function createSourceMatrix(frame: SourceFrame, target: Rect): Matrix3 {
   return multiplyMatrix3(toTarget, multiplyMatrix3(toUpright, toUnitSquare));
 }
 
+function mapsPixelsOneToOne(matrix: Matrix3): boolean {
+  const [a, b, , c, d] = matrix.map(value => Math.abs(Math.round(value)));
+  return (
+    matrix.every(isNearlyInteger) &&
+    a + b === 1 &&
+    c + d === 1 &&
+    isAxisAligned(matrix) &&
+    matrix[8] === 1
+  );
+}
+
 export const mediaPainter: ShaderPainter = {
   getContentBounds: ({clip, asset}, {frameSize}) =>
     getMediaPlacement(clip, asset, frameSize).bounds,
 
-  createShader({clip, asset}, {frameSize, sourceFrames, resources}) {
+  createShader(
+    {clip, asset, matrix},
+    {frameSize, sourceFrames, outputMatrix, resources},
+    isDirect,
+  ) {
     const frame = sourceFrames.get(clip.id);
     if (!frame) {
       return createEffectShader(MISSING_MEDIA_SKSL, [], [], resources);
     }
-    const {sourceBounds} = getMediaPlacement(clip, asset, frameSize);
-    return transformShader(
-      frame.shader,
-      createSourceMatrix(frame, sourceBounds),
-      resources,
+    const sourceMatrix = createSourceMatrix(
+      frame,
+      getMediaPlacement(clip, asset, frameSize).sourceBounds,
     );
+    const isOneToOne =
+      isDirect &&
+      mapsPixelsOneToOne(
+        multiplyMatrix3(outputMatrix, multiplyMatrix3(matrix, sourceMatrix)),
+      );
+    const shader = (isOneToOne && frame.getNearestShader?.()) || frame.shader;
+    return transformShader(shader, sourceMatrix, resources);
   },
 };
