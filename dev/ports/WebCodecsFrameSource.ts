@@ -19,6 +19,10 @@ const MAX_DECODE_AHEAD_SECONDS = 0.25;
 
 export class WebCodecsFrameSource implements FrameSource {
   private readonly packets: EncodedPacketSink;
+  private readonly buffers = {
+    planes: new ArrayBuffer(0),
+    chroma: new ArrayBuffer(0),
+  };
   private samples: AsyncGenerator<VideoSample, void> | null = null;
   private current: {timestamp: number; frame: SourceFrame} | null = null;
 
@@ -105,7 +109,7 @@ export class WebCodecsFrameSource implements FrameSource {
             await createImageBitmap(videoFrame),
             this.maxSide,
           )
-        : await createYuvFrame(this.skia, sample, this.maxSide);
+        : await createYuvFrame(this.skia, sample, this.maxSide, this.buffers);
       return {...frame, rotation: sample.rotation, mirrored: sample.flip};
     } finally {
       videoFrame?.close();

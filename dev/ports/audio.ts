@@ -20,6 +20,8 @@ import {stretchPcm} from './stretchPcm';
 /** The time that the audio thread needs to pick up a newly scheduled buffer. */
 const SCHEDULING_LEAD_SECONDS = 0.02;
 
+const MAX_WRITE_BYTE_COUNT = 1_000_000;
+
 async function writeSoundTrack(
   input: Input,
   writable: FileSystemWritableFileStream,
@@ -29,17 +31,35 @@ async function writeSoundTrack(
   }
   const originSeconds = await getOriginSeconds(input);
 
+  // Contiguous samples are written together, because each write is a round trip to the browser process.
+  let chunks: Uint8Array<ArrayBuffer>[] = [];
+  let startPosition = 0;
+  let endPosition = 0;
+
+  async function flushChunks(): Promise<void> {
+    await writable.write({
+      type: 'write',
+      position: startPosition,
+      data: new Blob(chunks),
+    });
+    chunks = [];
+  }
+
   async function writeSample(sample: AudioSample): Promise<AudioSample> {
     const bytes = new Uint8Array(sample.numberOfFrames * BYTES_PER_PCM_FRAME);
     sample.copyTo(bytes, {planeIndex: 0, format: 's16'});
     const position =
       Math.round((sample.timestamp - originSeconds) * SAMPLE_RATE) *
       BYTES_PER_PCM_FRAME;
-    await writable.write({
-      type: 'write',
-      position: Math.max(0, position),
-      data: bytes.subarray(Math.max(0, -position)),
-    });
+    if (
+      position !== endPosition ||
+      endPosition - startPosition > MAX_WRITE_BYTE_COUNT
+    ) {
+      await flushChunks();
+      startPosition = Math.max(0, position);
+    }
+    chunks.push(bytes.subarray(Math.max(0, -position)));
+    endPosition = Math.max(0, position + bytes.length);
     return sample;
   }
 
@@ -59,6 +79,7 @@ async function writeSoundTrack(
     },
   });
   await conversion.execute();
+  await flushChunks();
 }
 
 function openOutput(): AudioOutput {

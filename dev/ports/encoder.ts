@@ -1,3 +1,4 @@
+import type {SkSurface} from '@shopify/react-native-skia';
 import {VideoSample, VideoSampleSource, canEncodeVideo} from 'mediabunny';
 import type {
   EncoderPort,
@@ -7,17 +8,12 @@ import type {
 import {PortError} from '@/services/ports/PortError';
 import {simulation} from '../simulation';
 import {assembleParts, createMp4Output} from './assembleParts';
-import {convertToI420} from './convertToI420';
 import {withPortErrors} from './errors';
-import {readSurfacePixels} from './gpu';
+import {FrameConverter} from './FrameConverter';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
 const CODEC_NAMES = {h264: 'avc', hevc: 'hevc'} as const;
-const BT709_LIMITED: VideoColorSpaceInit = {
-  primaries: 'bt709',
-  transfer: 'bt709',
-  matrix: 'bt709',
-  fullRange: false,
-};
+const MAX_QUEUED_FRAME_COUNT = 3;
 
 function supportsFormat({
   codec,
@@ -48,6 +44,25 @@ async function openPart(
   output.addVideoTrack(source, {frameRate: fps});
   await output.start();
 
+  const converter = new FrameConverter();
+  /** Each resolves once its frame, and every frame before it, is in the encoder. */
+  const queuedFrames: Promise<void>[] = [];
+
+  async function encodeFrame(
+    surface: SkSurface,
+    indexInPart: number,
+  ): Promise<void> {
+    const [frame] = await Promise.all([
+      converter.convertSurface(surface),
+      queuedFrames.at(-1),
+    ]);
+    const sample = new VideoSample(frame, {
+      timestamp: indexInPart / fps,
+      duration: 1 / fps,
+    });
+    await source.add(sample).finally(() => sample.close());
+  }
+
   return withPortErrors<PartWriter>({
     async addFrame(surface, indexInPart) {
       if (simulation.getState().isInBackground) {
@@ -56,21 +71,25 @@ async function openPart(
           'the encoder is unavailable in the background',
         );
       }
-      const sample = new VideoSample(
-        convertToI420(readSurfacePixels(surface)),
-        {
-          format: 'I420',
-          codedWidth: width,
-          codedHeight: height,
-          colorSpace: BT709_LIMITED,
-          timestamp: indexInPart / fps,
-          duration: 1 / fps,
-        },
-      );
-      await source.add(sample).finally(() => sample.close());
+      const queued = encodeFrame(surface, indexInPart);
+      // A failure is reported by the call that waits for this frame.
+      queued.catch(() => undefined);
+      queuedFrames.push(queued);
+      if (queuedFrames.length > MAX_QUEUED_FRAME_COUNT) {
+        await queuedFrames.shift();
+      }
+      await yieldToEventLoop();
     },
-    finish: () => output.finalize(),
-    abort: () => output.cancel().catch(() => undefined),
+    async finish() {
+      await queuedFrames.at(-1);
+      converter.dispose();
+      await output.finalize();
+    },
+    async abort() {
+      await Promise.allSettled(queuedFrames);
+      converter.dispose();
+      await output.cancel().catch(() => undefined);
+    },
   });
 }
 

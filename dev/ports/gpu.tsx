@@ -7,6 +7,8 @@ import type {CSSProperties} from 'react';
 import {AlphaType, ColorType} from '@/engine/render/skiaEnums';
 import type {GpuPort, Viewport} from '@/services/ports/graphics';
 import {PortError} from '@/services/ports/PortError';
+import {PixelReader, createImageInfo} from './PixelReader';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
 const CANVAS_STYLE: CSSProperties = {
   position: 'absolute',
@@ -16,35 +18,28 @@ const CANVAS_STYLE: CSSProperties = {
   pointerEvents: 'none',
 };
 
-export function readSurfacePixels(surface: SkSurface): ImageData {
-  const size = {width: surface.width(), height: surface.height()};
-  const pixels = surface.getCanvas().readPixels(0, 0, {
-    ...size,
+/** Returns once `surface` has been drawn, which a readback must wait for. */
+export function waitForGpu(surface: SkSurface): void {
+  surface.getCanvas().readPixels(0, 0, {
+    width: 1,
+    height: 1,
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Premul,
   });
-  if (!pixels) {
-    throw new PortError(
-      'failed',
-      `readPixels failed for a ${size.width}×${size.height} surface`,
-    );
-  }
-  return new ImageData(
-    new Uint8ClampedArray(pixels.buffer as ArrayBuffer),
-    size.width,
-    size.height,
-  );
 }
 
 /** Each viewport is an sRGB 2D canvas, so the page needs one WebGL context however many there are. */
 function createViewport(): Viewport {
   let canvas: HTMLCanvasElement | null = null;
   let pixels: ImageData | null = null;
+  const reader = new PixelReader();
 
   function paintCanvas(): void {
     if (canvas && pixels) {
-      canvas.width = pixels.width;
-      canvas.height = pixels.height;
+      if (canvas.width !== pixels.width || canvas.height !== pixels.height) {
+        canvas.width = pixels.width;
+        canvas.height = pixels.height;
+      }
       canvas
         .getContext('2d', {willReadFrequently: true})
         ?.putImageData(pixels, 0, 0);
@@ -59,12 +54,19 @@ function createViewport(): Viewport {
   return {
     View: () => <canvas ref={attachCanvas} style={CANVAS_STYLE} />,
     async presentSurface(surface) {
-      pixels = readSurfacePixels(surface);
+      if (
+        pixels?.width !== surface.width() ||
+        pixels.height !== surface.height()
+      ) {
+        pixels = new ImageData(surface.width(), surface.height());
+      }
+      reader.readSurface(surface);
+      pixels.data.set(reader.getBytes());
       paintCanvas();
-      // Yields to input and painting, as the hop to the UI thread does on the phone.
-      await new Promise(resolve => setTimeout(resolve));
+      await yieldToEventLoop();
     },
     async dispose() {
+      reader.dispose();
       pixels = null;
     },
   };
@@ -78,15 +80,17 @@ export async function createGpu(): Promise<GpuPort> {
   if (!context) {
     throw new PortError('failed', 'WebGL 2 is unavailable');
   }
+  // A render target regenerates its mipmaps on every flush. A surface derived from one has none.
+  const template = CanvasKit.MakeRenderTarget(context, 1, 1);
   return {
     skia: JsiSkApi(CanvasKit),
     createViewport,
     createSurface({width, height}) {
-      const surface = CanvasKit.MakeRenderTarget(context, width, height);
+      const surface = template?.makeSurface(createImageInfo(width, height));
       if (!surface) {
         throw new PortError(
           'failed',
-          `MakeRenderTarget failed for ${width}×${height}`,
+          `makeSurface failed for ${width}×${height}`,
         );
       }
       return new JsiSkSurface(CanvasKit, surface);

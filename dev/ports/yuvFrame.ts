@@ -1,8 +1,20 @@
+import type {SkImage, SkShader} from '@shopify/react-native-skia';
 import type {VideoSample} from 'mediabunny';
-import {createImageFrame} from '@/engine/render/shaders';
-import {AlphaType, ColorType} from '@/engine/render/skiaEnums';
-import type {SkiaApi, SourceFrame} from '@/engine/render/types';
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  TileMode,
+} from '@/engine/render/skiaEnums';
+import type {Disposable, SkiaApi, SourceFrame} from '@/engine/render/types';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
+
+/** Reused from frame to frame of one video. */
+export interface FrameBuffers {
+  planes: ArrayBuffer;
+  chroma: ArrayBuffer;
+}
 
 interface Plane {
   bytes: Uint8Array;
@@ -13,12 +25,11 @@ interface Plane {
 const getYuvEffect = memoizeByIdentity((skia: SkiaApi) =>
   skia.RuntimeEffect.Make(`
 uniform shader luma;
-uniform shader chromaBlue;
-uniform shader chromaRed;
+uniform shader chroma;
 uniform float3 offset;
 uniform float3x3 toRgb;
 half4 main(float2 point) {
-  float3 yuv = float3(luma.eval(point).a, chromaBlue.eval(point * 0.5).a, chromaRed.eval(point * 0.5).a);
+  float3 yuv = float3(luma.eval(point).a, chroma.eval(point).rg);
   return half4(saturate(toRgb * (yuv - offset)), 1.0);
 }`)!,
 );
@@ -71,8 +82,15 @@ function halvePlane(plane: Plane): Plane {
   return {bytes, width, height};
 }
 
-async function readPlanes(sample: VideoSample): Promise<Plane[]> {
-  const bytes = new Uint8Array(sample.allocationSize());
+async function readPlanes(
+  sample: VideoSample,
+  buffers: FrameBuffers,
+): Promise<Plane[]> {
+  if (buffers.planes.byteLength < sample.allocationSize()) {
+    buffers.planes = new ArrayBuffer(sample.allocationSize());
+    buffers.chroma = new ArrayBuffer(2 * sample.allocationSize());
+  }
+  const bytes = new Uint8Array(buffers.planes);
   const layout = await sample.copyTo(bytes);
   return layout.map(({offset, stride}, index) => {
     const height = Math.ceil(sample.visibleRect.height / (index === 0 ? 1 : 2));
@@ -84,40 +102,82 @@ async function readPlanes(sample: VideoSample): Promise<Plane[]> {
   });
 }
 
-/** Wraps an I420 sample as three planes and a conversion shader. Chromium's own RGBA copy shifts colours. */
+/** Puts both chroma planes in one RGBA image, which saves a texture sample per pixel. */
+function interleaveChroma(
+  blue: Plane,
+  red: Plane,
+  buffers: FrameBuffers,
+): Plane {
+  const [blueBytes, redBytes] = [blue.bytes, red.bytes];
+  const texels = new Int32Array(buffers.chroma, 0, blueBytes.length);
+  for (let index = 0; index < texels.length; index++) {
+    texels[index] = blueBytes[index] | (redBytes[index] << 8) | (0xff << 24);
+  }
+  return {...blue, bytes: new Uint8Array(buffers.chroma, 0, texels.byteLength)};
+}
+
+function createPlaneImage(
+  skia: SkiaApi,
+  {bytes, width, height}: Plane,
+  colorType: ColorType,
+): SkImage {
+  return skia.Image.MakeImage(
+    {width, height, colorType, alphaType: AlphaType.Premul},
+    skia.Data.fromBytes(bytes),
+    bytes.length / height,
+  )!;
+}
+
+/** Wraps an I420 sample as two images and a conversion shader. Chromium's own RGBA copy shifts colours. */
 export async function createYuvFrame(
   skia: SkiaApi,
   sample: VideoSample,
   maxSide: number,
+  buffers: FrameBuffers,
 ): Promise<SourceFrame> {
-  let planes = await readPlanes(sample);
+  let planes = await readPlanes(sample, buffers);
   while (
     Math.max(planes[1].width, planes[1].height) >= maxSide &&
     Math.min(planes[1].width, planes[1].height) > 1
   ) {
     planes = planes.map(halvePlane);
   }
-  const planeFrames = planes.map(({bytes, width, height}) => {
-    const info = {
-      width,
-      height,
-      colorType: ColorType.Alpha_8,
-      alphaType: AlphaType.Premul,
-    };
-    return createImageFrame(
-      skia.Image.MakeImage(info, skia.Data.fromBytes(bytes), width)!,
-    );
-  });
-  const shader = getYuvEffect(skia).makeShaderWithChildren(
-    getConversionUniforms(sample.colorSpace),
-    planeFrames.map(frame => frame.shader),
+  const lumaImage = createPlaneImage(skia, planes[0], ColorType.Alpha_8);
+  const chromaImage = createPlaneImage(
+    skia,
+    interleaveChroma(planes[1], planes[2], buffers),
+    ColorType.RGBA_8888,
   );
+  const ownedObjects: Disposable[] = [lumaImage, chromaImage];
+  const uniforms = getConversionUniforms(sample.colorSpace);
+
+  function createShader(filterMode: FilterMode): SkShader {
+    const children = [lumaImage, chromaImage].map((image, index) =>
+      image.makeShaderOptions(
+        TileMode.Clamp,
+        TileMode.Clamp,
+        filterMode,
+        MipmapMode.None,
+        skia.Matrix().scale(index + 1, index + 1),
+      ),
+    );
+    const shader = getYuvEffect(skia).makeShaderWithChildren(
+      uniforms,
+      children,
+    );
+    ownedObjects.push(shader, ...children);
+    return shader;
+  }
+
+  let nearestShader: SkShader | undefined;
   return {
-    ...planeFrames[0],
-    shader,
-    release() {
-      shader.dispose();
-      planeFrames.forEach(frame => frame.release());
-    },
+    shader: createShader(FilterMode.Linear),
+    getNearestShader: () =>
+      (nearestShader ??= createShader(FilterMode.Nearest)),
+    width: planes[0].width,
+    height: planes[0].height,
+    rotation: 0,
+    mirrored: false,
+    release: () => ownedObjects.forEach(object => object.dispose()),
   };
 }
