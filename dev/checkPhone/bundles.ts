@@ -24,7 +24,7 @@ function compileBytecode(bundlePath: string): void {
 }
 
 /** Bundles `entryFile` for release and compiles it to Hermes bytecode. Returns the paths of its modules. */
-function compileBundle(
+export function compileBundle(
   entryFile: string,
   platform: string,
   scratchDirectory: string,
