@@ -65,3 +65,9 @@ test("a masked picture costs one pass, over the source's bounds", async () => {
   ];
   expect(await listPassSizes(layers, [buildMask('b')])).toEqual([[64, 32]]);
 });
+
+test('a blurred still that does not move is blurred once', async () => {
+  const layers = [buildClip('a', {assetId: quad.id, blur: 60})];
+  await listPassSizes(layers);
+  expect(await listPassSizes(layers)).toEqual([]);
+});

@@ -2,18 +2,13 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import type {Mask} from '@/engine/film/model';
 import {invertMatrix3} from '@/engine/geometry/matrix3';
 import {intersectRects, type Rect} from '@/engine/geometry/rect';
+import {drawContent, getOutputMatrix, type ContentStyle} from './drawContent';
 import {createShaderPaint, toSkiaBlendMode} from './effects/blend';
 import {getBlurSigma, renderBlurred} from './effects/blur';
 import {isNeutralGrade} from './effects/grade';
 import {applyMask, isMaskInverted} from './effects/mask';
 import type {Region} from './effects/region';
-import {
-  drawContent,
-  getOutputMatrix,
-  getRegionBounds,
-  renderContent,
-  type ContentStyle,
-} from './layerContent';
+import {getRegionBounds, renderContent} from './layerContent';
 import {findPainter} from './layers/painters';
 import {transformShader} from './shaders';
 import {BlendMode, ClipOp} from './skiaEnums';

@@ -1,63 +1,30 @@
-import type {SkCanvas, SkShader} from '@shopify/react-native-skia';
-import {
-  invertMatrix3,
-  isAxisAligned,
-  multiplyMatrix3,
-  type Matrix3,
-} from '@/engine/geometry/matrix3';
+import type {SkCanvas} from '@shopify/react-native-skia';
+import {invertMatrix3} from '@/engine/geometry/matrix3';
 import {projectBounds} from '@/engine/geometry/projectBounds';
-import {intersectRects, outsetRect, type Rect} from '@/engine/geometry/rect';
-import {isNearlyInteger} from '@/utils/math';
-import {createShaderPaint, fillWithShader} from './effects/blend';
+import {outsetRect, type Rect} from '@/engine/geometry/rect';
+import {
+  drawContent,
+  getInkBounds,
+  getOutputMatrix,
+  type ContentStyle,
+} from './drawContent';
+import {fillWithShader} from './effects/blend';
 import {getBlurRadius, getBlurSigma, renderBlurred} from './effects/blur';
 import {applyGrade, isNeutralGrade} from './effects/grade';
 import {alignBounds, type Region} from './effects/region';
 import {BlendMode} from './skiaEnums';
-import type {
-  DrawContext,
-  LayerPainter,
-  PlannedLayer,
-  ShaderPainter,
-} from './types';
+import type {DrawContext, LayerPainter, PlannedLayer} from './types';
 
 // The first stages of a layer: source, grade, transform and blur.
 
 /** Keeps an anti-aliased edge, and a transparent border after downsampling, inside the region. */
 const REGION_MARGIN_PX = 2;
 
-export interface ContentStyle {
-  opacity: number;
-  blendMode: BlendMode;
-  /** Whether the canvas has the output's own pixel grid, as opposed to a reduced one. */
-  isDirect: boolean;
-  /** Wraps the graded shader of a `ShaderPainter`, in the layer's plane. */
-  wrapShader?: (shader: SkShader) => SkShader;
-}
-
 const PLAIN_STYLE: ContentStyle = {
   opacity: 1,
   blendMode: BlendMode.SrcOver,
   isDirect: false,
 };
-
-/** From the layer's plane to output pixels. */
-export function getOutputMatrix(
-  layer: PlannedLayer,
-  context: DrawContext,
-): Matrix3 {
-  return multiplyMatrix3(context.outputMatrix, layer.matrix);
-}
-
-function getInkBounds(
-  layer: PlannedLayer,
-  painter: LayerPainter,
-  context: DrawContext,
-): Rect {
-  return (
-    painter.getInkBounds?.(layer, context) ??
-    painter.getContentBounds(layer, context)
-  );
-}
 
 /** The output pixels that the layer may touch under a blur of `sigma`; null when there are none. */
 export function getRegionBounds(
@@ -84,76 +51,6 @@ export function getRegionBounds(
       outsetRect(context.outputBounds, overscan),
     )
   );
-}
-
-/** Whether the rectangle's edges fall between output pixels or outside the output, and so need no anti-aliasing. */
-function hasPixelAlignedEdges(
-  rect: Rect,
-  matrix: Matrix3,
-  {outputBounds}: DrawContext,
-): boolean {
-  const projected = isAxisAligned(matrix) && projectBounds(rect, matrix);
-  const visible = projected && intersectRects(projected, outputBounds);
-  return visible ? Object.values(visible).every(isNearlyInteger) : false;
-}
-
-function drawShaderContent(
-  canvas: SkCanvas,
-  layer: PlannedLayer,
-  painter: ShaderPainter,
-  style: ContentStyle,
-  context: DrawContext,
-): void {
-  const {resources} = context;
-  const {opacity, isDirect, wrapShader} = style;
-  const bounds = getInkBounds(layer, painter, context);
-  const graded = applyGrade(
-    painter.createShader(layer, context, isDirect),
-    layer.clip.grade,
-    painter.getContentBounds(layer, context),
-    resources,
-  );
-  const hasHardEdges =
-    isDirect &&
-    hasPixelAlignedEdges(bounds, getOutputMatrix(layer, context), context);
-  // Opaque video replaces what is below it, so the GPU need not read that.
-  const isOpaque =
-    hasHardEdges &&
-    opacity === 1 &&
-    !wrapShader &&
-    layer.asset?.type === 'video';
-  const blendMode =
-    isOpaque && style.blendMode === BlendMode.SrcOver
-      ? BlendMode.Src
-      : style.blendMode;
-  const paint = createShaderPaint(
-    wrapShader?.(graded) ?? graded,
-    opacity,
-    blendMode,
-    resources,
-  );
-  if (hasHardEdges) {
-    paint.setAntiAlias(false);
-  }
-  canvas.drawRect(bounds, paint);
-}
-
-/** Draws with no offscreen pass. A `CanvasPainter` takes only the opacity, and is not graded. */
-export function drawContent(
-  canvas: SkCanvas,
-  layer: PlannedLayer,
-  painter: LayerPainter,
-  style: ContentStyle,
-  context: DrawContext,
-): void {
-  canvas.save();
-  canvas.concat(getOutputMatrix(layer, context));
-  if ('createShader' in painter) {
-    drawShaderContent(canvas, layer, painter, style, context);
-  } else {
-    painter.drawContent(canvas, layer, style.opacity, context);
-  }
-  canvas.restore();
 }
 
 /** Everything that determines the blurred picture of a still that does not move; undefined for any other layer. */

@@ -31,6 +31,12 @@ export interface SourceFrame extends Size {
   release(): void;
 }
 
+export interface PlacedFrame {
+  frame: SourceFrame;
+  /** From the frame's pixels to the layer's plane. */
+  matrix: Matrix3;
+}
+
 /** One clip, evaluated at one time. */
 export interface PlannedLayer {
   type: 'layer';
@@ -102,12 +108,12 @@ interface BasePainter {
 
 /** A layer that is one shader over its bounds, so grade, opacity and blend need no offscreen pass. */
 export interface ShaderPainter extends BasePainter {
-  /** `isDirect` says that the shader is evaluated once at the centre of each output pixel. */
-  createShader(
+  createShader(layer: PlannedLayer, context: DrawContext): SkShader;
+  /** The decoded frame that is the layer's whole picture, which can then be drawn with no shader around it. */
+  findPlacedFrame?(
     layer: PlannedLayer,
     context: DrawContext,
-    isDirect?: boolean,
-  ): SkShader;
+  ): PlacedFrame | undefined;
 }
 
 /** A layer made of canvas calls. It draws in its own plane, in normal blend, at `opacity`. */

@@ -1,14 +1,18 @@
 import {
   createPlacementMatrix,
-  isAxisAligned,
   multiplyMatrix3,
   type Matrix3,
 } from '@/engine/geometry/matrix3';
 import type {Rect} from '@/engine/geometry/rect';
 import {getMediaPlacement} from '@/engine/render/mediaPlacement';
 import {createEffectShader, transformShader} from '@/engine/render/shaders';
-import type {ShaderPainter, SourceFrame} from '@/engine/render/types';
-import {isNearlyInteger} from '@/utils/math';
+import type {
+  DrawContext,
+  PlacedFrame,
+  PlannedLayer,
+  ShaderPainter,
+  SourceFrame,
+} from '@/engine/render/types';
 
 /** Grey diagonal stripes behind a slashed circle. */
 const MISSING_MEDIA_SKSL = `
@@ -42,14 +46,19 @@ function createSourceMatrix(frame: SourceFrame, target: Rect): Matrix3 {
   return multiplyMatrix3(toTarget, multiplyMatrix3(toUpright, toUnitSquare));
 }
 
-function mapsPixelsOneToOne(matrix: Matrix3): boolean {
-  const [a, b, , c, d] = matrix.map(value => Math.abs(Math.round(value)));
+function findPlacedFrame(
+  {clip, asset}: PlannedLayer,
+  {frameSize, sourceFrames}: DrawContext,
+): PlacedFrame | undefined {
+  const frame = sourceFrames.get(clip.id);
   return (
-    matrix.every(isNearlyInteger) &&
-    a + b === 1 &&
-    c + d === 1 &&
-    isAxisAligned(matrix) &&
-    matrix[8] === 1
+    frame && {
+      frame,
+      matrix: createSourceMatrix(
+        frame,
+        getMediaPlacement(clip, asset, frameSize).sourceBounds,
+      ),
+    }
   );
 }
 
@@ -57,25 +66,12 @@ export const mediaPainter: ShaderPainter = {
   getContentBounds: ({clip, asset}, {frameSize}) =>
     getMediaPlacement(clip, asset, frameSize).bounds,
 
-  createShader(
-    {clip, asset, matrix},
-    {frameSize, sourceFrames, outputMatrix, resources},
-    isDirect,
-  ) {
-    const frame = sourceFrames.get(clip.id);
-    if (!frame) {
-      return createEffectShader(MISSING_MEDIA_SKSL, [], [], resources);
-    }
-    const sourceMatrix = createSourceMatrix(
-      frame,
-      getMediaPlacement(clip, asset, frameSize).sourceBounds,
-    );
-    const isOneToOne =
-      isDirect &&
-      mapsPixelsOneToOne(
-        multiplyMatrix3(outputMatrix, multiplyMatrix3(matrix, sourceMatrix)),
-      );
-    const shader = (isOneToOne && frame.getNearestShader?.()) || frame.shader;
-    return transformShader(shader, sourceMatrix, resources);
+  findPlacedFrame,
+
+  createShader(layer, context) {
+    const placed = findPlacedFrame(layer, context);
+    return placed
+      ? transformShader(placed.frame.shader, placed.matrix, context.resources)
+      : createEffectShader(MISSING_MEDIA_SKSL, [], [], context.resources);
   },
 };
