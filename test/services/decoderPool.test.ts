@@ -101,3 +101,27 @@ test('the source time stays short of the out point', async () => {
   );
   expect(decoder.requestedTimesUs).toEqual([999_000]);
 });
+
+/** Rests at 2.5 s until the frames behind the playhead are cached, and clears the decoder's log. */
+async function restBeforeScrubbing(project) {
+  await app.renderImage(project, 2500, {scrubbing: 'possible'});
+  await new Promise(resolve => setTimeout(resolve));
+  decoder.requestedTimesUs = [];
+}
+
+test('scrubbing backward draws without decoding', async () => {
+  const project = buildStack(await importVideos(1));
+  await restBeforeScrubbing(project);
+  assertColor(
+    samplePixel(await app.renderImage(project, 1230, {scrubbing: 'active'})),
+    getVideoColor(0),
+  );
+  expect(decoder.requestedTimesUs).toEqual([]);
+});
+
+test('a resting playhead gets the exact frame despite the scrub cache', async () => {
+  const project = buildStack(await importVideos(1));
+  await restBeforeScrubbing(project);
+  await app.renderImage(project, 1230, {scrubbing: 'possible'});
+  expect(decoder.requestedTimesUs).toEqual([1_231_000]);
+});

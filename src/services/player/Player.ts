@@ -12,7 +12,9 @@ import type {Renderer} from '@/services/render/Renderer';
 import type {SwapChain} from '@/services/render/SwapChain';
 import {clamp} from '@/utils/math';
 import type {PlaybackClock, StartPlaybackClock} from './PlaybackClock';
-import {PreviewLoop} from './PreviewLoop';
+import {PreviewLoop, type PlayheadMotion} from './PreviewLoop';
+
+const SCRUB_REST_MS = 120;
 
 export interface PlayerDependencies {
   renderer: Renderer;
@@ -31,6 +33,7 @@ export class Player {
   private stopFrame = Infinity;
   private loops = false;
   private shortSide = 0;
+  private restTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private project: Project,
@@ -109,6 +112,18 @@ export class Player {
     );
   }
 
+  /** As `seekToFrame`, under a moving finger: the picture may be approximate until the playhead rests. */
+  scrubToFrame(frame: number): void {
+    if (this.clock || Math.round(frame) !== this.frame) {
+      clearTimeout(this.restTimer);
+      this.restTimer = setTimeout(() => {
+        this.restTimer = undefined;
+        this.requestPreview();
+      }, SCRUB_REST_MS);
+      this.seekToFrame(frame);
+    }
+  }
+
   /** Plays up to `stopFrame` or the film's end. From the end, it starts over. */
   play(stopFrame = Infinity): void {
     this.stopClock();
@@ -156,21 +171,32 @@ export class Player {
     }
   }
 
+  private getMotion(): PlayheadMotion {
+    if (this.clock) {
+      return 'playing';
+    }
+    return this.restTimer === undefined ? 'resting' : 'scrubbing';
+  }
+
   private stopClock(): void {
     this.clock?.stop();
     this.clock = null;
   }
 
   private showFrame(frame: number): void {
-    const {project, shortSide} = this;
-    this.frame = clamp(frame, 0, getFilmFrameCount(project));
+    this.frame = clamp(frame, 0, getFilmFrameCount(this.project));
     this.listeners.forEach(listener => listener());
+    this.requestPreview();
+  }
+
+  private requestPreview(): void {
+    const {project, shortSide} = this;
     if (shortSide > 0) {
       this.preview.requestFrame({
         project,
         shortSide,
         timeMs: this.getDisplayedTimeMs(),
-        isPlaying: this.isPlaying(),
+        motion: this.getMotion(),
       });
     }
   }

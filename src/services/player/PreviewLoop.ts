@@ -1,16 +1,24 @@
 import {PROJECT_SHORT_SIDE, getOutputSize} from '@/engine/film/frameSize';
 import type {Project} from '@/engine/film/model';
 import {hasErrorCode} from '@/services/ports/PortError';
-import type {Renderer} from '@/services/render/Renderer';
+import type {Renderer, RenderOptions} from '@/services/render/Renderer';
 import type {SwapChain} from '@/services/render/SwapChain';
 import {ResolutionGovernor} from './ResolutionGovernor';
+
+export type PlayheadMotion = 'resting' | 'scrubbing' | 'playing';
+
+const RENDER_OPTIONS: Record<PlayheadMotion, RenderOptions> = {
+  resting: {scrubbing: 'possible'},
+  scrubbing: {scrubbing: 'active'},
+  playing: {looksAhead: true},
+};
 
 export interface PreviewRequest {
   project: Project;
   timeMs: number;
   /** The canvas's short side on screen, in pixels. */
   shortSide: number;
-  isPlaying: boolean;
+  motion: PlayheadMotion;
 }
 
 /** Renders the latest request, and skips those that arrive while a frame is in progress. */
@@ -62,23 +70,24 @@ export class PreviewLoop {
     project,
     timeMs,
     shortSide,
-    isPlaying,
+    motion,
   }: PreviewRequest): Promise<void> {
+    const isMoving = motion !== 'resting';
     const fullShortSide = Math.min(shortSide, PROJECT_SHORT_SIDE);
     const size = getOutputSize(
       project.aspect,
-      Math.ceil(fullShortSide * (isPlaying ? this.governor.getScale() : 1)),
+      Math.ceil(fullShortSide * (isMoving ? this.governor.getScale() : 1)),
     );
     this.decodeShortSide = Math.max(this.decodeShortSide, fullShortSide);
     const options = {
-      looksAhead: isPlaying,
+      ...RENDER_OPTIONS[motion],
       decodeScale: this.decodeShortSide / PROJECT_SHORT_SIDE,
     };
     const startedAtMs = Date.now();
     await this.swapChain.drawAndPresent(size, surface =>
       this.renderer.render(project, timeMs, surface, options),
     );
-    if (isPlaying) {
+    if (isMoving) {
       this.governor.recordFrameTime(Date.now() - startedAtMs);
     }
   }

@@ -6,6 +6,7 @@ import {withTimeout} from '@/utils/withTimeout';
 import {attributeFailureTo} from './UnusableMediaError';
 
 const DECODE_TIMEOUT_MS = 30_000;
+const MAX_REACH_US = 300_000;
 
 export interface FrameRequest extends SourceRequest {
   path: string;
@@ -31,6 +32,14 @@ export class DecoderLease {
     return path === request.path && maxSide === request.maxSide
       ? Math.abs(request.sourceUs - sourceUs)
       : Infinity;
+  }
+
+  /** Whether `request` is only a few frames ahead. */
+  isWithinReach(request: FrameRequest): boolean {
+    return (
+      request.sourceUs >= this.lastRequest.sourceUs &&
+      this.getSeekDistanceUs(request) <= MAX_REACH_US
+    );
   }
 
   decodeFrame(request: FrameRequest): Promise<SourceFrame> {

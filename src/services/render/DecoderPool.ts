@@ -52,6 +52,10 @@ export class DecoderPool {
     }
   }
 
+  isWithinReach(request: FrameRequest): boolean {
+    return this.leases.some(lease => lease.isWithinReach(request));
+  }
+
   async closeDecoders(): Promise<void> {
     await Promise.all(this.leases.splice(0).map(lease => lease.close()));
   }

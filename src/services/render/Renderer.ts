@@ -5,7 +5,6 @@ import {drawFrame} from '@/engine/render/drawFrame';
 import {planFrame} from '@/engine/render/planFrame';
 import {listDrawnLayers} from '@/engine/render/plannedItems';
 import type {RenderResources} from '@/engine/render/RenderResources';
-import {createImageFrame} from '@/engine/render/shaders';
 import {
   listSourceRequests,
   listUpcomingRequests,
@@ -15,9 +14,11 @@ import type {SourceFrame} from '@/engine/render/types';
 import type {MediaStore} from '@/services/MediaStore';
 import type {DecoderPort} from '@/services/ports/media';
 import {TaskQueue} from '@/utils/TaskQueue';
+import {copyFrame} from './copyFrame';
 import type {FrameRequest} from './DecoderLease';
 import {DecoderPool} from './DecoderPool';
 import type {FontService} from './FontService';
+import {ScrubCache} from './ScrubCache';
 import type {StillCache} from './StillCache';
 import {UnusableMediaError} from './UnusableMediaError';
 
@@ -41,6 +42,8 @@ export interface RenderOptions {
   /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
   decodeScale?: number;
   decoderCapacity?: number;
+  /** `possible` prepares for scrubbing. `active` also lets a nearby small frame stand in for one that is slow to reach. */
+  scrubbing?: 'possible' | 'active';
   /** By default, media that fails to decode draws as a placeholder. */
   rejectsUnusableMedia?: boolean;
 }
@@ -53,12 +56,15 @@ function isVideoRequest(request: SourceRequest): boolean {
 export class Renderer {
   private readonly queue = new TaskQueue();
   private readonly decoders: DecoderPool;
+  private readonly scrubCache: ScrubCache;
   private readonly unusablePaths = new Set<string>();
 
   constructor(private readonly dependencies: RendererDependencies) {
-    this.decoders = new DecoderPool(dependencies.decoder, frame =>
-      this.copyFrame(frame),
-    );
+    const {decoder, resources} = dependencies;
+    const createCopy = (frame: SourceFrame): SourceFrame =>
+      copyFrame(frame, resources);
+    this.decoders = new DecoderPool(decoder, createCopy);
+    this.scrubCache = new ScrubCache(decoder, createCopy);
   }
 
   /** Draws the film at `timeMs` over the whole of `surface`, whose size sets the resolution. */
@@ -87,9 +93,12 @@ export class Renderer {
 
   /** The next `render` opens them again, and retries the media that failed. */
   closeDecoders(): Promise<void> {
-    return this.queue.runTask(() => {
+    return this.queue.runTask(async () => {
       this.unusablePaths.clear();
-      return this.decoders.closeDecoders();
+      await Promise.all([
+        this.decoders.closeDecoders(),
+        this.scrubCache.clear(),
+      ]);
     });
   }
 
@@ -116,11 +125,18 @@ export class Renderer {
       : [];
     const frames = new Map<string, SourceFrame>();
     try {
-      await this.acquireFrames(frames, requests, upcoming, capacity);
+      await this.acquireFrames(
+        frames,
+        requests,
+        upcoming,
+        capacity,
+        options.scrubbing,
+      );
       drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
       surface.flush();
     } finally {
       frames.forEach(frame => frame.release());
+      this.scrubCache.trimToBudget();
       resources.trimCaches();
       stills.trimToBytes(MAX_TEXTURE_BYTES - resources.surfaces.getByteCount());
     }
@@ -132,6 +148,7 @@ export class Renderer {
     requests: SourceRequest[],
     upcomingRequests: SourceRequest[],
     capacity: number,
+    scrubbing: RenderOptions['scrubbing'],
   ): Promise<void> {
     const {stills} = this.dependencies;
     const visible = await this.locateRequests(requests);
@@ -140,14 +157,12 @@ export class Renderer {
         ({clipId}) => !requests.some(request => request.clipId === clipId),
       ),
     );
-    const videoRequests = visible.filter(isVideoRequest);
-    const videoFrames = await this.decoders.acquireFrames(
-      videoRequests,
+    await this.acquireVideoFrames(
+      frames,
+      visible.filter(isVideoRequest),
       upcoming.filter(isVideoRequest),
       capacity,
-    );
-    videoRequests.forEach((request, index) =>
-      frames.set(request.clipId, videoFrames[index]),
+      scrubbing,
     );
     for (const request of visible) {
       if (!isVideoRequest(request)) {
@@ -159,6 +174,39 @@ export class Renderer {
         stills.prefetchFrame(request);
       }
     }
+  }
+
+  private async acquireVideoFrames(
+    frames: Map<string, SourceFrame>,
+    visible: FrameRequest[],
+    upcoming: FrameRequest[],
+    capacity: number,
+    scrubbing: RenderOptions['scrubbing'],
+  ): Promise<void> {
+    const approximated: FrameRequest[] = [];
+    const exact: FrameRequest[] = [];
+    for (const request of visible) {
+      const nearbyFrame =
+        scrubbing === 'active' &&
+        !this.decoders.isWithinReach(request) &&
+        this.scrubCache.findNearestFrame(request);
+      if (nearbyFrame) {
+        frames.set(request.clipId, nearbyFrame);
+      }
+      (nearbyFrame ? approximated : exact).push(request);
+    }
+    // An approximated clip keeps its decoder for the exact frame that follows.
+    const decoded = await this.decoders.acquireFrames(
+      exact,
+      [...approximated, ...upcoming],
+      capacity,
+    );
+    exact.forEach((request, index) =>
+      frames.set(request.clipId, decoded[index]),
+    );
+    this.scrubCache.followPositions(
+      scrubbing && visible.length < capacity ? visible : [],
+    );
   }
 
   /** Drops the requests whose media is missing; those clips draw a placeholder. */
@@ -175,26 +223,5 @@ export class Renderer {
       }
     }
     return located;
-  }
-
-  private copyFrame(frame: SourceFrame): SourceFrame {
-    const {resources} = this.dependencies;
-    const surface = resources.surfaces.leaseSurface(frame);
-    resources.runInScope(() => {
-      const paint = resources.createPaint();
-      paint.setShader(frame.shader);
-      surface.getCanvas().drawPaint(paint);
-    });
-    surface.flush();
-    const copy = createImageFrame(surface.makeImageSnapshot());
-    return {
-      ...frame,
-      shader: copy.shader,
-      getNearestShader: copy.getNearestShader,
-      release() {
-        copy.release();
-        resources.surfaces.returnSurface(surface);
-      },
-    };
   }
 }
