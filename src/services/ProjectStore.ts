@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import type {Project} from '@/engine/film/model';
 import {readDocument} from '@/engine/film/readDocument';
 import {getFilmDurationMs} from '@/engine/film/time';
@@ -33,7 +34,7 @@ export function summarizeProject(project: Project): ProjectSummary {
     id,
     name,
     aspect,
-    updatedAt,
+    updatedAt: parseISO(updatedAt).toISOString(),
     durationMs: getFilmDurationMs(project),
     assetHashes: project.assets.map(asset => asset.hash),
   };

@@ -97,6 +97,13 @@ test('unknown fields and enum values are written back', () => {
   expect(rewriteSample(changes)).toMatchObject(changes);
 });
 
+test.each(['2027-01-07 12:00:00Z', '2027-01-07T17:30:00+0530'])(
+  'the date %s is accepted and kept as typed',
+  createdAt => {
+    expect(rewriteSample({createdAt}).createdAt).toBe(createdAt);
+  },
+);
+
 test('a lane of an unknown kind does not lengthen the film', () => {
   const project = readSample({
     lanes: [{id: 'l', kind: 'captions'}],

@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import {z} from 'zod';
 import {
   MAX_FPS,
@@ -25,7 +26,13 @@ import {textPropsSchema} from './payloads/text';
 const zeroByDefault = z.number().default(0);
 /** Bounded, so that the conversion to frames stays finite and exact. */
 const timeMsSchema = z.number().min(-1e9).max(1e9);
-const dateTimeSchema = z.iso.datetime({offset: true, local: true});
+const dateTimeSchema = z
+  .string()
+  .refine(
+    text => !Number.isNaN(parseISO(text).getTime()),
+    'expected an ISO 8601 date and time',
+  )
+  .meta({format: 'date-time'});
 const cropInsetSchema = z.number().min(0).max(1).default(0);
 
 export const gradeSchema = z.object({
