@@ -13,6 +13,9 @@ const SHORT_SIDES = {'9:16': 18, '16:9': 18, '1:1': 20, '4:5': 16};
 /** The transition's last instant: at 1 the incoming clip has taken over. */
 const END_PROGRESS = 0.99999;
 
+/** A linear dissolve between the two landscapes moves by a mean of about 1 in 1% of its length. */
+const MAX_END_STEP = 1.25;
+
 let renderer;
 
 beforeAll(async () => {
@@ -102,7 +105,7 @@ describe.each(ASPECTS)('every transition in %s', aspect => {
     test('does not jump', async () => {
       const expected = await renderTransition('dissolve', plainProgress);
       expect(
-        await listFailures(1, async id =>
+        await listFailures(MAX_END_STEP, async id =>
           getMeanError(await renderTransition(id, nearProgress), expected),
         ),
       ).toEqual([]);

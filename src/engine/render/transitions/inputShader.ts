@@ -27,6 +27,8 @@ const TO_FRAME_UNITS = createPlacementMatrix(
   0,
 );
 
+const FILL_TOLERANCE_PX = 0.001;
+
 /** What `drawRect` and the paint's alpha do for a layer that is drawn directly. */
 const CLIP_TO_BOUNDS_SKSL = `
 uniform shader source;
@@ -60,6 +62,24 @@ function isPlainPicture(layer: PlannedLayer): boolean {
   );
 }
 
+/** Whether `bounds`, in the plane of an upright layer at full opacity, covers the whole frame. */
+function fillsFrame(
+  {matrix, opacity}: PlannedLayer,
+  bounds: Rect,
+  {frameSize}: DrawContext,
+): boolean {
+  const [scaleX, skew, x, , scaleY, y] = matrix;
+  const spareWidth =
+    Math.abs(scaleX) * bounds.width - 2 * Math.abs(x) - frameSize.width;
+  const spareHeight =
+    Math.abs(scaleY) * bounds.height - 2 * Math.abs(y) - frameSize.height;
+  return (
+    opacity === 1 &&
+    skew === 0 &&
+    Math.min(spareWidth, spareHeight) > -FILL_TOLERANCE_PX
+  );
+}
+
 function createPictureShader(
   layer: PlannedLayer,
   context: DrawContext,
@@ -72,17 +92,19 @@ function createPictureShader(
     bounds,
     resources,
   );
-  const clipped = createEffectShader(
-    CLIP_TO_BOUNDS_SKSL,
-    [
-      bounds.width / 2,
-      bounds.height / 2,
-      getLayerScale(layer) * outputScale,
-      layer.opacity,
-    ],
-    [graded],
-    resources,
-  );
+  const clipped = fillsFrame(layer, bounds, context)
+    ? graded
+    : createEffectShader(
+        CLIP_TO_BOUNDS_SKSL,
+        [
+          bounds.width / 2,
+          bounds.height / 2,
+          getLayerScale(layer) * outputScale,
+          layer.opacity,
+        ],
+        [graded],
+        resources,
+      );
   return transformShader(
     clipped,
     multiplyMatrix3(TO_FRAME_UNITS, layer.matrix),
