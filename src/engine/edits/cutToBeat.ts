@@ -4,15 +4,16 @@ import {getEndFrame, roundToFrame} from '@/engine/film/time';
 import {UserError} from '@/utils/UserError';
 import {areAdjacent, retimeLane} from './addTransition';
 import {findFootageSpan, setClipSpan, shiftClip} from './clipSpan';
+import {getLaneEndFrame} from './lanes';
 import {trimClip} from './trim';
 
-const MIN_CLIP_MS = 200;
+export const MIN_CLIP_MS = 200;
 /** A cut farther than this from any beat lies outside the music, and stays where it is. */
 const MAX_BEAT_DISTANCE_MS = 1100;
 
 export const NO_CUT_ON_LANE = 'Place two clips next to each other first.';
 
-function findNearestFrame(
+export function findNearestFrame(
   frames: readonly number[],
   target: number,
 ): number | undefined {
@@ -69,8 +70,30 @@ function alignCuts(
   return aligned;
 }
 
-function getLaneEndFrame({clips}: Lane): number {
-  return clips.length === 0 ? 0 : getEndFrame(clips[clips.length - 1]);
+/** The last clip of each unlocked sound lane. */
+export function listLastSounds({lanes}: Project): Clip[] {
+  return lanes
+    .filter(lane => lane.kind === 'sound' && !lane.locked)
+    .flatMap(lane => lane.clips.slice(-1));
+}
+
+/** Retimes the lane, and makes each sound lane whose end frame passes `followsLane` end with it. */
+export function retimeLaneWithMusic(
+  project: Project,
+  lane: Lane,
+  retimeClips: (clips: readonly Clip[]) => Clip[],
+  followsLane: (soundEndFrame: number) => boolean,
+): Project {
+  const retimed = retimeLane(project, lane, retimeClips);
+  const endFrame = getLaneEndFrame(findById(retimed.lanes, lane.id) ?? lane);
+  return listLastSounds(retimed)
+    .filter(
+      sound => sound.startFrame < endFrame && followsLane(getEndFrame(sound)),
+    )
+    .reduce(
+      (edited, sound) => trimClip(edited, sound.id, 'end', endFrame),
+      retimed,
+    );
 }
 
 /** Moves the lane's cuts onto `beatFrames`. Music that ended with the lane still does. */
@@ -92,20 +115,24 @@ export function cutToBeat(
   if (beatFrames.length === 0) {
     throw new UserError('No beat was found in this film’s sound.');
   }
-  const aligned = retimeLane(project, lane, clips =>
-    alignCuts(project, clips, beatFrames),
+  return retimeLaneWithMusic(
+    project,
+    lane,
+    clips => alignCuts(project, clips, beatFrames),
+    endFrame => endFrame === getLaneEndFrame(lane),
   );
-  const newEndFrame = getLaneEndFrame(findById(aligned.lanes, laneId) ?? lane);
-  return aligned.lanes
-    .filter(
-      other =>
-        other.kind === 'sound' &&
-        !other.locked &&
-        getLaneEndFrame(other) === getLaneEndFrame(lane),
-    )
-    .reduce(
-      (edited, {clips}) =>
-        trimClip(edited, clips[clips.length - 1].id, 'end', newEndFrame),
-      aligned,
-    );
+}
+
+/** `selectedLane` or, for a sound lane, the picture lane with the most clips. Undefined when it has only one. */
+export function findLaneToCut(
+  {lanes}: Project,
+  selectedLane: Lane,
+): Lane | undefined {
+  const candidates =
+    selectedLane.kind === 'sound'
+      ? lanes.filter(lane => lane.kind === 'media')
+      : [selectedLane];
+  return candidates
+    .filter(lane => lane.clips.length > 1)
+    .sort((a, b) => b.clips.length - a.clips.length)[0];
 }

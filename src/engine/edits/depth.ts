@@ -24,7 +24,7 @@ const SPREAD_DEPTH_RATIO = 0.5;
 const BACKDROP_OVERSCAN = 1.25;
 const MIN_DISTANCE_PX = 100;
 
-function getCameraRestDistance(project: Project): number {
+export function getCameraRestDistance(project: Project): number {
   return getRestDistance(
     project.aspect,
     resolveCameraProps(locateCamera(project)?.clip.payload ?? {}).focalMm,

@@ -1,7 +1,7 @@
 import {evaluateProperty} from '@/engine/film/animation';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Asset, Clip, Crop, Project} from '@/engine/film/model';
-import {findAsset} from '@/engine/film/queries';
+import {findAsset, locateClip} from '@/engine/film/queries';
 import {getEndFrame} from '@/engine/film/time';
 import type {Size} from '@/engine/geometry/rect';
 import {getMediaPlacement} from '@/engine/render/mediaPlacement';
@@ -138,4 +138,27 @@ export function getCenteredCrop(source: Size, shape: Size): Crop {
   const insetX = (1 - Math.min(1, ratio)) / 2;
   const insetY = (1 - Math.min(1, 1 / ratio)) / 2;
   return {left: insetX, right: insetX, top: insetY, bottom: insetY};
+}
+
+/** Makes each picture on the clip's lane cover the frame, except those that have been placed or animated by hand. */
+export function fillLane(project: Project, clipId: string): Project {
+  return (locateClip(project, clipId)?.lane.clips ?? [])
+    .filter(hasDefaultFraming)
+    .reduce((edited, clip) => setFraming(edited, clip.id, 0, 'fill'), project);
+}
+
+function hasDefaultFraming({
+  kind,
+  scale,
+  posX,
+  posY,
+  keyframes,
+}: Clip): boolean {
+  return (
+    kind === 'media' &&
+    scale === 1 &&
+    posX === 0 &&
+    posY === 0 &&
+    keyframes.every(({property}) => property === 'opacity')
+  );
 }
