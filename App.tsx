@@ -9,6 +9,7 @@ import {ThemeProvider} from '@/components/ThemeProvider';
 import {AppContext, type AppContextValue} from '@/hooks/useAppContext';
 import {AppNavigator} from '@/navigation/AppNavigator';
 import type {Services} from '@/services/createServices';
+import {createHintStore} from '@/store/hintStore';
 import {createProjectsStore} from '@/store/projectsStore';
 import {createSettingsStore} from '@/store/settingsStore';
 
@@ -17,6 +18,7 @@ export function App({services}: {services: Services}): ReactElement {
     services,
     settingsStore: createSettingsStore(services.ports.keyValue),
     projectsStore: createProjectsStore(services),
+    hintStore: createHintStore(services.ports.keyValue),
   }));
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

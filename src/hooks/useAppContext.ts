@@ -1,6 +1,7 @@
 import {createContext, useContext} from 'react';
 import {useStore, type StoreApi} from 'zustand';
 import type {Services} from '@/services/createServices';
+import type {HintState} from '@/store/hintStore';
 import type {ProjectsState} from '@/store/projectsStore';
 import type {Settings} from '@/store/settingsStore';
 
@@ -8,6 +9,7 @@ export interface AppContextValue {
   services: Services;
   settingsStore: StoreApi<Settings>;
   projectsStore: StoreApi<ProjectsState>;
+  hintStore: StoreApi<HintState>;
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);

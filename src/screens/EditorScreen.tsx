@@ -35,7 +35,7 @@ export function EditorScreen({
   return (
     session && (
       <EditorContext value={session}>
-        <EditorLayout onBack={navigation.goBack} onExport={handleExport} />
+        <EditorLayout onBack={() => navigation.pop()} onExport={handleExport} />
         <UnsavedChangesGuard />
       </EditorContext>
     )

@@ -20,7 +20,8 @@ export type PanelId =
   | 'replace'
   | 'shape'
   | 'volume'
-  | 'speed';
+  | 'speed'
+  | 'autoCut';
 
 export interface Selection {
   type: 'clip' | 'transition' | 'lane';
@@ -71,6 +72,8 @@ export interface EditorState {
   setImportStatus(importStatus: ImportStatus | null): void;
   setFullScreen(isFullScreen: boolean): void;
   setShowsSafeZones(showsSafeZones: boolean): void;
+  /** Closes the text entry, import, full-screen preview or panel that is on top. Returns false when none is open. */
+  closeTopView(): boolean;
 }
 
 /** The editor's view state. None of it is saved or undoable. */
@@ -108,5 +111,22 @@ export function createEditorStore(): StoreApi<EditorState> {
     setImportStatus: importStatus => set({importStatus}),
     setFullScreen: isFullScreen => set({isFullScreen}),
     setShowsSafeZones: showsSafeZones => set({showsSafeZones}),
+    closeTopView() {
+      const {textEntry, importStatus, isFullScreen, activePanel} = get();
+      if (textEntry) {
+        set({textEntry: null});
+      } else if (importStatus?.type === 'running') {
+        importStatus.onCancel();
+      } else if (importStatus) {
+        importStatus.onChoose('close');
+      } else if (isFullScreen) {
+        set({isFullScreen: false});
+      } else if (activePanel) {
+        set({activePanel: null});
+      } else {
+        return false;
+      }
+      return true;
+    },
   }));
 }

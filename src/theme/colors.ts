@@ -27,6 +27,8 @@ const LIGHT = {
   background: '#FFFFFF',
   surface: '#F9FAFB',
   raised: '#F3F4F6',
+  /** Sheets and dialogs, which a scrim alone would not set apart from a black screen. */
+  sheet: '#FFFFFF',
   canvasSurround: '#E5E7EB',
   text: '#000000',
   muted: '#5F6673',
@@ -50,6 +52,7 @@ const DARK: Palette = {
   background: '#000000',
   surface: '#0A0A0A',
   raised: '#1A1A1A',
+  sheet: '#0E0E0E',
   canvasSurround: '#121212',
   text: '#FFFFFF',
   muted: '#A0A0A0',

@@ -25,6 +25,7 @@ export const TEXT_STYLES = {
     letterSpacing: 1.5,
     textTransform: 'uppercase',
   },
+  tile: {fontFamily: semiBold, fontSize: 11},
   tab: {fontFamily: semiBold, fontSize: 10},
 } satisfies Record<string, TextStyle>;
 

@@ -11,11 +11,6 @@ import {
 
 const CLICK_PERIOD_MS = 468.75;
 
-async function inspectSound(film, videoPath) {
-  await film.harness.selectFiles([videoPath]);
-  return film.harness.getCommands('inspect').inspectSound();
-}
-
 function expectTimes(actualTimesMs, expectedTimesMs, toleranceMs) {
   expect(actualTimesMs).toHaveLength(expectedTimesMs.length);
   expect(
@@ -69,8 +64,7 @@ async function getSavedStartFrames(app, laneIndex) {
 }
 
 test('clicks are exported within 5 ms as 48 kHz stereo AAC', async ({film}) => {
-  const sound = await inspectSound(
-    film,
+  const sound = await film.inspectSound(
     await film.exportVideo(
       await film.createProject(['click.wav'], {aspect: '1:1', fps: 24}),
     ),
@@ -97,7 +91,7 @@ test('a variable-rate picture stays within one frame of its sound', async ({
   );
   expect(flashTimesMs).toHaveLength(6);
   expectTimes(
-    (await inspectSound(film, videoPath)).onsetTimesMs,
+    (await film.inspectSound(videoPath)).onsetTimesMs,
     flashTimesMs,
     1000 / 30,
   );
@@ -119,8 +113,7 @@ test('mono, stereo, other rates and a silent clip stay in step', async ({
       frameCount: 21,
     }),
   );
-  const {onsetTimesMs} = await inspectSound(
-    film,
+  const {onsetTimesMs} = await film.inspectSound(
     await film.exportVideo(buildProject(clips, {assets, aspect: '1:1'})),
   );
   expectTimes(
@@ -135,8 +128,7 @@ test('double speed keeps the pitch and halves the times', async ({film}) => {
     aspect: '1:1',
     fps: 24,
   });
-  const sound = await inspectSound(
-    film,
+  const sound = await film.inspectSound(
     await film.exportVideo(
       setClipSpeed(project, project.lanes[0].clips[0].id, 2),
     ),

@@ -6,16 +6,15 @@ import {IconButton} from '@/components/ui/IconButton';
 import {getFrameSize} from '@/engine/film/frameSize';
 import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
 import {SPACING} from '@/theme/metrics';
+import {TimeLabel} from './TimeLabel';
+import {HistoryButtons, PlayButton} from './Transport';
 
 export interface EditorHeaderProps {
   onBack: () => void;
   onExport: () => void;
 }
 
-export function EditorHeader({
-  onBack,
-  onExport,
-}: EditorHeaderProps): ReactElement {
+function FilmTitle(): ReactElement {
   const {editorStore, player} = useEditorSession();
   const name = useDocument(state => state.project.name);
   const fps = useDocument(state => state.project.fps);
@@ -29,8 +28,7 @@ export function EditorHeader({
   }
 
   return (
-    <View style={styles.header}>
-      <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+    <>
       <View style={styles.titles}>
         <AppText role="heading" variant="row" numberOfLines={1}>
           {name}
@@ -45,6 +43,30 @@ export function EditorHeader({
         label="Full screen"
         onPress={handleFullScreen}
       />
+    </>
+  );
+}
+
+/** With `holdsTransport` it shows the time, play and undo in place of the title, which saves a row. */
+export function EditorHeader({
+  onBack,
+  onExport,
+  holdsTransport,
+}: EditorHeaderProps & {holdsTransport: boolean}): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+      {holdsTransport ? (
+        <>
+          <View style={styles.titles}>
+            <TimeLabel />
+          </View>
+          <PlayButton />
+          <HistoryButtons />
+        </>
+      ) : (
+        <FilmTitle />
+      )}
       <Button isCompact label="Export" onPress={onExport} />
     </View>
   );
@@ -55,7 +77,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+
     paddingRight: SPACING.md,
   },
   titles: {flex: 1},

@@ -14,10 +14,12 @@ import {NoticeBar} from './NoticeBar';
 import {PanelSlot} from './PanelSlot';
 import {TextEntryBar} from './TextEntryBar';
 import {Timeline} from './Timeline/Timeline';
-import {Transport} from './Transport';
+import {HistoryButtons, TransportRow} from './Transport';
 
 /** The share of a portrait screen for the timeline, the action bar and the tabs. */
 const TOOLS_HEIGHT_FRACTION = 0.42;
+/** A shorter portrait screen has no room for the header, the transport and a whole panel. */
+const MIN_TALL_SCREEN_PT = 740;
 
 /** The stage (header, canvas, transport) above the controls, or beside them in landscape. Nothing overlaps the canvas. */
 export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
@@ -29,6 +31,8 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
   const importStatus = useEditor(state => state.importStatus);
   const isFullScreen = useEditor(state => state.isFullScreen);
   const showsTools = !textEntry && !isFullScreen;
+  const isHeaderMerged =
+    !isLandscape && activePanel !== null && screenHeight < MIN_TALL_SCREEN_PT;
   const toolsHeight =
     isLandscape || activePanel
       ? undefined
@@ -41,9 +45,15 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
         behavior="padding"
         style={[styles.fill, isLandscape && styles.row]}>
         <View style={isLandscape ? styles.fill : styles.portraitStage}>
-          {showsTools && <EditorHeader {...headerProps} />}
+          {showsTools && (
+            <EditorHeader {...headerProps} holdsTransport={isHeaderMerged} />
+          )}
           <CanvasArea minHeight={minCanvasHeight} />
-          {showsTools && <Transport />}
+          {showsTools && !isHeaderMerged && (
+            <TransportRow>
+              <HistoryButtons />
+            </TransportRow>
+          )}
           {isFullScreen && <FullScreenControls />}
         </View>
         <View
@@ -59,9 +69,11 @@ export function EditorLayout(headerProps: EditorHeaderProps): ReactElement {
               {height: toolsHeight},
               textEntry && styles.hidden,
             ]}>
-            {activePanel && <PanelSlot panelId={activePanel} />}
-            <Timeline isFolded={activePanel !== null} />
-            <NoticeBar />
+            <View style={styles.tools}>
+              {activePanel && <PanelSlot panelId={activePanel} />}
+              <Timeline isFolded={activePanel !== null} />
+              <NoticeBar isFloating={activePanel !== null} />
+            </View>
             {!activePanel && <ActionBar />}
             <EditorTabs />
             {importStatus && <ImportOverlay status={importStatus} />}

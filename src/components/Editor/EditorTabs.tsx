@@ -5,6 +5,7 @@ import {Icon} from '@/components/ui/Icon';
 import {PressableView} from '@/components/ui/PressableView';
 import {useEditor} from '@/hooks/editor/useEditorSession';
 import {useAppTheme} from '@/hooks/useAppTheme';
+import {useCenteredChoice} from '@/hooks/useCenteredChoice';
 import {SPACING} from '@/theme/metrics';
 import {TABS} from './panelRegistry';
 
@@ -13,14 +14,21 @@ export function EditorTabs(): ReactElement {
   const {colors} = useAppTheme();
   const activePanel = useEditor(state => state.activePanel);
   const setActivePanel = useEditor(state => state.setActivePanel);
+  const centering = useCenteredChoice(activePanel);
   return (
     <ScrollView
+      ref={centering.scrollerRef}
+      onLayout={centering.handleScrollerLayout}
       horizontal
       bounces={false}
       showsHorizontalScrollIndicator={false}
       style={[styles.scroller, {borderColor: colors.border}]}
       contentContainerStyle={styles.row}>
-      <View role="tablist" aria-label="Tools" style={styles.row}>
+      <View
+        role="tablist"
+        aria-label="Tools"
+        onLayout={centering.handleGroupLayout}
+        style={styles.row}>
         {TABS.map(({id, label, icon}) => {
           const isActive = id === activePanel;
           const color = isActive ? 'accent' : 'muted';
@@ -29,6 +37,7 @@ export function EditorTabs(): ReactElement {
               key={id}
               role="tab"
               aria-selected={isActive}
+              onLayout={centering.createChoiceLayoutHandler(id)}
               onPress={() => setActivePanel(isActive ? null : id)}
               style={styles.tab}>
               <Icon name={icon} color={color} />

@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {IconButton} from '@/components/ui/IconButton';
 import {
@@ -14,8 +13,7 @@ export function FullScreenControls(): ReactElement {
   const {player} = useEditorSession();
   const setFullScreen = useEditor(state => state.setFullScreen);
   const isLooping = usePlayer(() => player.isLooping());
-  // Android's back button leaves the preview, not the editor.
-  usePreventRemove(true, () => setFullScreen(false));
+
   return (
     <>
       <SeekBar />

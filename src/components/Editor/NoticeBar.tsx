@@ -11,8 +11,13 @@ import {FADE_MS, RADIUS, SPACING} from '@/theme/metrics';
 
 const AUTO_DISMISS_MS = 5000;
 
+interface NoticeBarProps {
+  /** Covers the folded lane instead of taking room, so that an open panel does not move under the finger. */
+  isFloating: boolean;
+}
+
 /** Shows the editor's notice below the timeline. One with a detail or an action stays until dismissed. */
-export function NoticeBar(): ReactElement | null {
+export function NoticeBar({isFloating}: NoticeBarProps): ReactElement | null {
   const {colors} = useAppTheme();
   const notice = useEditor(state => state.notice);
   const setNotice = useEditor(state => state.setNotice);
@@ -43,6 +48,7 @@ export function NoticeBar(): ReactElement | null {
       entering={FadeIn.duration(FADE_MS)}
       style={[
         styles.bar,
+        isFloating && styles.floating,
         {backgroundColor: colors.raised, borderColor: colors.track},
       ]}>
       <Icon
@@ -80,5 +86,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  floating: {position: 'absolute', left: 0, right: 0, bottom: 0},
   texts: {flex: 1, gap: 2, padding: SPACING.sm},
 });

@@ -9,7 +9,7 @@ import {ACTION_PANELS} from './actionPanels';
 import {PANELS} from './panelRegistry';
 import {PanelTitleBar} from './panels/PanelTitleBar';
 
-/** On a short screen the slot shrinks to about 200 pt, so that the canvas keeps a third of the height. */
+/** On a short screen the slot shrinks, so that the canvas keeps a third of the height. */
 const PREFERRED_HEIGHT_PT = 264;
 
 export function PanelSlot({panelId}: {panelId: PanelId}): ReactElement {
@@ -17,7 +17,7 @@ export function PanelSlot({panelId}: {panelId: PanelId}): ReactElement {
   const setActivePanel = useEditor(state => state.setActivePanel);
   const actionPanel = ACTION_PANELS[panelId];
   const Panel = actionPanel?.Panel ?? PANELS[panelId];
-  const height = actionPanel?.heightPt ?? PREFERRED_HEIGHT_PT;
+  const height = actionPanel?.sizesToContent ? undefined : PREFERRED_HEIGHT_PT;
   return (
     <View
       testID="panel"
@@ -26,7 +26,7 @@ export function PanelSlot({panelId}: {panelId: PanelId}): ReactElement {
       <Animated.View
         key={panelId}
         entering={FadeIn.duration(PANEL_MS)}
-        style={StyleSheet.absoluteFill}>
+        style={height ? StyleSheet.absoluteFill : styles.content}>
         {actionPanel && (
           <PanelTitleBar
             title={actionPanel.title}
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     overflow: 'hidden',
   },
+  content: {flexShrink: 1},
 });

@@ -1,45 +1,41 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import Animated, {useAnimatedProps} from 'react-native-reanimated';
+import {StyleSheet, View} from 'react-native';
+import {useDerivedValue} from 'react-native-reanimated';
+import {AppText} from '@/components/ui/AppText';
+import {SharedText} from '@/components/ui/SharedText';
 import {framesToMs, getFilmDurationMs} from '@/engine/film/time';
 import {useDocument, useEditorSession} from '@/hooks/editor/useEditorSession';
-import {useAppTheme} from '@/hooks/useAppTheme';
 import {SPACING} from '@/theme/metrics';
-import {MAX_FONT_SCALE, TEXT_STYLES} from '@/theme/typography';
 import {formatDuration, formatTimecode} from '@/utils/format';
 
-const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
-
-/** A read-only input, because its text is a prop that the UI thread can set without a render. */
+/** The playhead's time and the film's length. With large text, the length wraps to a second line. */
 export function TimeLabel(): ReactElement {
-  const {colors} = useAppTheme();
   const {playheadFrame} = useEditorSession();
   const fps = useDocument(state => state.project.fps);
-  const duration = useDocument(state =>
-    formatDuration(getFilmDurationMs(state.project)),
+  const durationMs = useDocument(state => getFilmDurationMs(state.project));
+  const timecode = useDerivedValue(() =>
+    formatTimecode(framesToMs(playheadFrame.get(), fps)),
   );
-  const animatedProps = useAnimatedProps<TextInputProps & {text: string}>(
-    () => {
-      const text = `${formatTimecode(framesToMs(playheadFrame.get(), fps))} / ${duration}`;
-      return {text, defaultValue: text};
-    },
-  );
+
   return (
-    <AnimatedTextInput
-      aria-label="Time"
-      readOnly
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      animatedProps={animatedProps}
-      style={[styles.label, {color: colors.text}]}
-    />
+    <View style={styles.label}>
+      <View style={styles.timecode}>
+        <AppText aria-hidden variant="time" style={styles.spacer}>
+          {formatTimecode(durationMs)}
+        </AppText>
+        <SharedText label="Time" text={timecode} style={styles.overlay} />
+      </View>
+      <AppText
+        variant="time"
+        color="muted">{`/ ${formatDuration(durationMs)}`}</AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
-    ...TEXT_STYLES.time,
-    padding: 0,
-    paddingLeft: SPACING.md,
-    pointerEvents: 'none',
-  },
+  label: {flexDirection: 'row', flexWrap: 'wrap'},
+  timecode: {paddingRight: SPACING.xs},
+  // Shared text takes no part in layout, so the longest timecode reserves its width.
+  spacer: {opacity: 0},
+  overlay: {position: 'absolute', left: 0, width: '100%', height: '100%'},
 });

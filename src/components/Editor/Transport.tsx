@@ -9,14 +9,29 @@ import {
 import {SPACING} from '@/theme/metrics';
 import {TimeLabel} from './TimeLabel';
 
+export function PlayButton(): ReactElement {
+  const {player} = useEditorSession();
+  const isPlaying = usePlayer(() => player.isPlaying());
+
+  return (
+    <IconButton
+      icon={isPlaying ? 'pause' : 'play'}
+      label={isPlaying ? 'Pause' : 'Play'}
+      onPress={() => (isPlaying ? player.pause() : player.play())}
+    />
+  );
+}
+
 /** The time, the frame steps and play, with `children` at the end. */
 export function TransportRow({children}: {children: ReactNode}): ReactElement {
   const {player} = useEditorSession();
-  const isPlaying = usePlayer(() => player.isPlaying());
+
   return (
     <View style={styles.transport}>
       <View style={styles.side}>
-        <TimeLabel />
+        <View style={styles.time}>
+          <TimeLabel />
+        </View>
       </View>
       <IconButton
         icon="previousFrame"
@@ -24,11 +39,7 @@ export function TransportRow({children}: {children: ReactNode}): ReactElement {
         color="muted"
         onPress={() => player.seekToFrame(player.getFrame() - 1)}
       />
-      <IconButton
-        icon={isPlaying ? 'pause' : 'play'}
-        label={isPlaying ? 'Pause' : 'Play'}
-        onPress={() => (isPlaying ? player.pause() : player.play())}
-      />
+      <PlayButton />
       <IconButton
         icon="nextFrame"
         label="Next frame"
@@ -40,15 +51,15 @@ export function TransportRow({children}: {children: ReactNode}): ReactElement {
   );
 }
 
-export function Transport(): ReactElement {
+export function HistoryButtons(): ReactElement {
   const {undo, redo} = useEditorSession().documentStore.getState();
   const canUndo = useDocument(state => state.canUndo);
   const canRedo = useDocument(state => state.canRedo);
   return (
-    <TransportRow>
+    <>
       <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={undo} />
       <IconButton icon="redo" label="Redo" disabled={!canRedo} onPress={redo} />
-    </TransportRow>
+    </>
   );
 }
 
@@ -59,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   side: {flex: 1},
+  time: {paddingLeft: SPACING.md},
   trailing: {flexDirection: 'row', justifyContent: 'flex-end'},
 });

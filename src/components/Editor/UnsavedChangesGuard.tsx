@@ -10,12 +10,16 @@ import {useEditorSession} from '@/hooks/editor/useEditorSession';
 /** Saves before the editor closes. When that fails, it asks before the changes are lost. */
 export function UnsavedChangesGuard(): ReactElement | null {
   const navigation = useNavigation();
-  const {autosaver} = useEditorSession();
+  const {autosaver, editorStore} = useEditorSession();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
   usePreventRemove(true, async ({data: {action}}) => {
+    // GO_BACK comes from the system's back button. The header's button sends POP, which always leaves.
+    if (action.type === 'GO_BACK' && editorStore.getState().closeTopView()) {
+      return;
+    }
     if (await autosaver.flushChanges()) {
       navigation.dispatch(action);
     } else {

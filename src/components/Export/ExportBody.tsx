@@ -8,7 +8,7 @@ import type {ExportStatus} from '@/store/exportStore';
 import {
   describeFallback,
   describeFormat,
-  describeTimeLeft,
+  describeProgress,
 } from './formatTexts';
 
 const PAUSE_MESSAGES = {
@@ -43,11 +43,7 @@ export function ExportBody({
           <ProgressView
             label="Export progress"
             percent={status.percent}
-            statusText={
-              status.lastPauseEvent === 'paused'
-                ? 'Paused'
-                : describeTimeLeft(status.remainingMs)
-            }
+            statusText={describeProgress(status)}
           />
           <InlineMessage
             text={

@@ -1,5 +1,6 @@
 import type {FormatOptions} from '@/services/export/exportFormat';
 import type {VideoFormat} from '@/services/ports/media';
+import type {RunningExport} from '@/store/exportStore';
 
 export const CODEC_LABELS = {h264: 'H.264', hevc: 'HEVC'};
 
@@ -30,7 +31,17 @@ export function describeFallback(
     .join(' ');
 }
 
-export function describeTimeLeft(remainingMs: number | null): string {
+export function describeProgress({
+  percent,
+  remainingMs,
+  lastPauseEvent,
+}: RunningExport): string {
+  if (lastPauseEvent === 'paused') {
+    return 'Paused';
+  }
+  if (percent === 100) {
+    return 'Finishing…';
+  }
   if (remainingMs === null) {
     return 'Starting…';
   }

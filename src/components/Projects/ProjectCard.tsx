@@ -92,10 +92,10 @@ export function ProjectCard({
           )}
         </View>
         <View style={styles.texts}>
-          <AppText variant="row" numberOfLines={1}>
+          <AppText variant="row" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted">
             {summary ? formatLastEdit(summary.updatedAt) : 'Tap for details'}
           </AppText>
         </View>
@@ -113,12 +113,13 @@ export function ProjectCard({
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     margin: SPACING.md / 2,
     borderWidth: 1,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  poster: {aspectRatio: 1, alignItems: 'center', justifyContent: 'center'},
+  poster: {aspectRatio: 4 / 5, alignItems: 'center', justifyContent: 'center'},
   badges: {
     position: 'absolute',
     left: SPACING.sm,

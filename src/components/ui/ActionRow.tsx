@@ -24,8 +24,8 @@ export function ActionRow({
   const color = isDestructive ? 'error' : 'text';
   return (
     <PressableView
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={description ? `${label}: ${description}` : label}
+
       style={styles.row}
       {...pressableProps}>
       <View style={[styles.iconTile, {backgroundColor: colors.raised}]}>

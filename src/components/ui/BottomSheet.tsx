@@ -92,7 +92,7 @@ export function BottomSheet({
         style={[
           styles.sheet,
           {
-            backgroundColor: colors.background,
+            backgroundColor: colors.sheet,
             borderColor: colors.border,
             paddingBottom: bottomPadding,
           },

@@ -1,5 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
+import {useCenteredChoice} from '@/hooks/useCenteredChoice';
 import {SPACING} from '@/theme/metrics';
 import {Chip} from './Chip';
 import type {IconName} from './Icon';
@@ -21,31 +22,47 @@ export interface ChoiceProps<Value> {
 }
 
 /** A full-bleed row of controls that scrolls sideways. */
-export function ScrollRow({children}: {children: ReactNode}): ReactElement {
+export function ScrollRow(
+  scrollerProps: ScrollViewProps & {ref?: Ref<ScrollView>},
+): ReactElement {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      contentContainerStyle={[styles.row, styles.inset]}>
-      {children}
-    </ScrollView>
+      contentContainerStyle={[styles.row, styles.inset]}
+      {...scrollerProps}
+    />
   );
 }
 
-/** One choice among chips. With `role="tab"` it switches a view instead of setting a value. */
+interface ChipRowProps<Value> extends ChoiceProps<Value> {
+  /** Tabs switch a view instead of setting a value. */
+  role?: 'radio' | 'tab';
+  /** Controls that scroll ahead of the choices. */
+  children?: ReactNode;
+}
+
+/** One choice among chips. The selected chip scrolls into view. */
 export function ChipRow<Value extends string | number>({
   label,
   choices,
   selectedValue,
   onSelect,
   role = 'radio',
-}: ChoiceProps<Value> & {role?: 'radio' | 'tab'}): ReactElement {
+  children,
+}: ChipRowProps<Value>): ReactElement {
+  const centering = useCenteredChoice(selectedValue);
+
   return (
-    <ScrollRow>
+    <ScrollRow
+      ref={centering.scrollerRef}
+      onLayout={centering.handleScrollerLayout}>
+      {children}
       <View
         role={role === 'tab' ? 'tablist' : 'radiogroup'}
         aria-label={label}
+        onLayout={centering.handleGroupLayout}
         style={styles.row}>
         {choices.map(({value, isDisabled, ...chipProps}) => (
           <Chip
@@ -53,6 +70,7 @@ export function ChipRow<Value extends string | number>({
             role={role}
             isSelected={value === selectedValue}
             disabled={isDisabled}
+            onLayout={centering.createChoiceLayoutHandler(value)}
             onPress={() => onSelect(value)}
             {...chipProps}
           />

@@ -32,7 +32,7 @@ export function ConfirmDialog({
       onDismiss={onCancel}
       style={[
         styles.dialog,
-        {backgroundColor: colors.background, borderColor: colors.track},
+        {backgroundColor: colors.sheet, borderColor: colors.track},
       ]}>
       <Dialog.Content
         role="alertdialog"

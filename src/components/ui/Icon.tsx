@@ -52,7 +52,15 @@ export function Icon({
 }: IconProps): ReactElement {
   const tint = useAppTheme().colors[color];
   if (!isOwnIcon(name)) {
-    return <Feather aria-hidden name={name} size={size} color={tint} />;
+    return (
+      <Feather
+        aria-hidden
+        name={name}
+        size={size}
+        color={tint}
+        style={{lineHeight: size}}
+      />
+    );
   }
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">

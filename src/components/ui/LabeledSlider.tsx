@@ -1,24 +1,17 @@
 import Slider from '@react-native-community/slider';
-import {useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
 import {useAppTheme} from '@/hooks/useAppTheme';
-import {RADIUS, TOUCH_TARGET_PT} from '@/theme/metrics';
-import {clamp, lerp} from '@/utils/math';
+import {useHint} from '@/hooks/useHint';
+import {TOUCH_TARGET_PT} from '@/theme/metrics';
 import {SliderLabels} from './SliderLabels';
+import {fromFraction, toFraction, type SliderRange} from './sliderScale';
+import {SliderTrack} from './SliderTrack';
 
 const DOUBLE_TAP_MS = 350;
 /** The native slider runs over whole positions; about one per point of track. */
 const POSITION_COUNT = 400;
-const THUMB_RADIUS_PT = 10;
-
-export interface SliderRange {
-  min: number;
-  max: number;
-  /** Defaults to 1. */
-  step?: number;
-  /** Spaces ratios evenly, as for a zoom or a tempo. `min` must be positive. */
-  isLogarithmic?: boolean;
-}
 
 export interface LabeledSliderProps extends SliderRange {
   label: string;
@@ -34,26 +27,7 @@ export interface LabeledSliderProps extends SliderRange {
   onValuePress?: () => void;
 }
 
-function toFraction(
-  value: number,
-  {min, max, isLogarithmic}: SliderRange,
-): number {
-  const bounded = clamp(value, min, max);
-  return isLogarithmic
-    ? Math.log(bounded / min) / Math.log(max / min)
-    : (bounded - min) / (max - min);
-}
-
-function fromFraction(
-  fraction: number,
-  {min, max, step = 1, isLogarithmic}: SliderRange,
-): number {
-  const value = isLogarithmic
-    ? min * (max / min) ** fraction
-    : lerp(min, max, fraction);
-  return clamp(Number((Math.round(value / step) * step).toFixed(6)), min, max);
-}
-
+/** It renders at the start and the end of a drag. In between, the fill and the value follow shared values. */
 export function LabeledSlider({
   label,
   value,
@@ -65,27 +39,41 @@ export function LabeledSlider({
   ...range
 }: LabeledSliderProps): ReactElement {
   const {colors} = useAppTheme();
-  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const valueText = formatValue(value);
+  const valueFraction = toFraction(value, range);
+  const shownFraction = useSharedValue(valueFraction);
+  const draggedText = useSharedValue(valueText);
+  const [showsDraggedValue, setShowsDraggedValue] = useState(false);
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
   // The native slider moves its thumb only when `value` changes, so a reset remounts it.
   const [resetCount, setResetCount] = useState(0);
   const isSliding = useRef(false);
   const lastReleaseMs = useRef(0);
 
-  const shownValue = draggedValue ?? value;
-  const valueFraction = toFraction(shownValue, range);
-  const hasZeroMark = range.min < 0 && range.max > 0;
-  const originFraction = hasZeroMark ? toFraction(0, range) : 0;
+  useHint('resetSlider', hasBeenDragged);
+
+  useEffect(() => {
+    if (!showsDraggedValue) {
+      shownFraction.set(valueFraction);
+    }
+  }, [showsDraggedValue, shownFraction, valueFraction]);
 
   function commitValue(finalValue: number): void {
     onChange(finalValue);
     onCommit();
-    setDraggedValue(null);
+  }
+
+  function handleSlidingStart(): void {
+    isSliding.current = true;
+    draggedText.set(valueText);
+    setShowsDraggedValue(true);
   }
 
   function handleValueChange(position: number): void {
     const nextValue = fromFraction(position / POSITION_COUNT, range);
     if (isSliding.current) {
-      setDraggedValue(nextValue);
+      shownFraction.set(toFraction(nextValue, range));
+      draggedText.set(formatValue(nextValue));
       onChange(nextValue);
     } else {
       // A screen reader changes the value with no start or end event.
@@ -102,6 +90,8 @@ export function LabeledSlider({
         ? defaultValue
         : fromFraction(position / POSITION_COUNT, range),
     );
+    setShowsDraggedValue(false);
+    setHasBeenDragged(true);
     if (isDoubleTap) {
       setResetCount(resetCount + 1);
     }
@@ -110,46 +100,25 @@ export function LabeledSlider({
   return (
     <SliderLabels
       label={label}
-      valueText={formatValue(shownValue)}
+      valueText={valueText}
+      draggedText={showsDraggedValue ? draggedText : undefined}
       onValuePress={onValuePress}>
       <View style={styles.sliderArea}>
-        <View style={[styles.track, {backgroundColor: colors.track}]}>
-          {hasZeroMark && (
-            <View
-              style={[
-                styles.zeroMark,
-                {
-                  left: `${originFraction * 100}%`,
-                  backgroundColor: colors.muted,
-                },
-              ]}
-            />
-          )}
-          <View
-            style={[
-              styles.fill,
-              {
-                left: `${Math.min(originFraction, valueFraction) * 100}%`,
-                width: `${Math.abs(valueFraction - originFraction) * 100}%`,
-                backgroundColor: colors.accent,
-              },
-            ]}
-          />
-        </View>
+        <SliderTrack range={range} valueFraction={shownFraction} />
         <Slider
           key={resetCount}
           accessibilityLabel={label}
-          accessibilityValue={{text: formatValue(shownValue)}}
+          accessibilityValue={{text: valueText}}
           aria-valuenow={Math.round(valueFraction * 100)}
-          aria-valuetext={formatValue(shownValue)}
-          value={Math.round(toFraction(value, range) * POSITION_COUNT)}
+          aria-valuetext={valueText}
+          value={Math.round(valueFraction * POSITION_COUNT)}
           maximumValue={POSITION_COUNT}
           step={1}
           tapToSeek
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor={colors.text}
-          onSlidingStart={() => (isSliding.current = true)}
+          onSlidingStart={handleSlidingStart}
           onValueChange={handleValueChange}
           onSlidingComplete={handleSlidingComplete}
           style={styles.slider}
@@ -162,20 +131,4 @@ export function LabeledSlider({
 const styles = StyleSheet.create({
   sliderArea: {justifyContent: 'center'},
   slider: {height: TOUCH_TARGET_PT},
-  track: {
-    position: 'absolute',
-    left: THUMB_RADIUS_PT,
-    right: THUMB_RADIUS_PT,
-    height: 4,
-    borderRadius: RADIUS.pill,
-  },
-  fill: {position: 'absolute', height: 4, borderRadius: RADIUS.pill},
-  zeroMark: {
-    position: 'absolute',
-    top: -4,
-    width: 2,
-    height: 12,
-    marginLeft: -1,
-    borderRadius: 1,
-  },
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAppTheme} from '@/hooks/useAppTheme';
 import {RADIUS, SPACING} from '@/theme/metrics';
 import {AppText} from './AppText';
@@ -14,11 +14,15 @@ export function SegmentedControl<Value extends string | number>({
   sizesToLabels = false,
 }: ChoiceProps<Value> & {sizesToLabels?: boolean}): ReactElement {
   const {colors} = useAppTheme();
-  return (
+  const track = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, {backgroundColor: colors.raised}]}>
+      style={[
+        styles.track,
+        sizesToLabels && styles.proportional,
+        {backgroundColor: colors.raised},
+      ]}>
       {choices.map(choice => {
         const isSelected = choice.value === selectedValue;
         return (
@@ -35,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             <View
               style={[
                 styles.segment,
+                sizesToLabels && styles.paddedSegment,
                 isSelected && {backgroundColor: colors.text},
               ]}>
               <AppText
@@ -49,13 +54,27 @@ export function SegmentedControl<Value extends string | number>({
       })}
     </View>
   );
+
+  // With large text, long labels scroll instead of being cut.
+  return sizesToLabels ? (
+    <ScrollView
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.proportional}>
+      {track}
+    </ScrollView>
+  ) : (
+    track
+  );
 }
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: RADIUS.control},
   target: {padding: SPACING.xs},
   equal: {flex: 1},
-  proportional: {flexGrow: 1, flexShrink: 1},
+  paddedSegment: {paddingHorizontal: SPACING.xs},
+  proportional: {flexGrow: 1},
   segment: {
     flexGrow: 1,
     alignItems: 'center',

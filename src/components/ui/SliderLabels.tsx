@@ -1,13 +1,17 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextStyle} from 'react-native';
+import type {SharedValue} from 'react-native-reanimated';
 import {useAppTheme} from '@/hooks/useAppTheme';
 import {RADIUS, SPACING} from '@/theme/metrics';
 import {AppText} from './AppText';
 import {PressableView} from './PressableView';
+import {SharedText} from './SharedText';
 
 interface SliderLabelsProps {
   label: string;
   valueText: string;
+  /** Replaces `valueText` during a drag. */
+  draggedText?: SharedValue<string>;
   onValuePress?: () => void;
   /** The slider. */
   children: ReactNode;
@@ -17,6 +21,7 @@ interface SliderLabelsProps {
 export function SliderLabels({
   label,
   valueText,
+  draggedText,
   onValuePress,
   children,
 }: SliderLabelsProps): ReactElement {
@@ -31,12 +36,28 @@ export function SliderLabels({
       {label}
     </AppText>
   );
+  // Shared text takes no part in layout, so the committed value keeps its place.
+  const renderValue = (draggedStyle: TextStyle): ReactElement => (
+    <>
+      <AppText variant="time" style={draggedText && styles.hidden}>
+        {valueText}
+      </AppText>
+      {draggedText && (
+        <SharedText
+          label={`${label} value`}
+          text={draggedText}
+          style={[styles.draggedValue, draggedStyle]}
+        />
+      )}
+    </>
+  );
+
   if (!onValuePress) {
     return (
       <View>
-        <View aria-hidden style={styles.row}>
+        <View aria-hidden style={[styles.row, styles.wrapping]}>
           {labelText}
-          <AppText variant="time">{valueText}</AppText>
+          {renderValue(styles.trailingValue)}
         </View>
         {children}
       </View>
@@ -52,7 +73,7 @@ export function SliderLabels({
         onPress={onValuePress}
         style={styles.valueTarget}>
         <View style={[styles.valueField, {backgroundColor: colors.raised}]}>
-          <AppText variant="time">{valueText}</AppText>
+          {renderValue(styles.centeredValue)}
         </View>
       </PressableView>
     </View>
@@ -67,7 +88,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   label: {minWidth: SPACING.md, flexShrink: 1},
+  wrapping: {flexWrap: 'wrap', rowGap: 0},
   slider: {flex: 1},
+  hidden: {opacity: 0},
+  draggedValue: {position: 'absolute', right: 0, width: '100%', height: '100%'},
+  trailingValue: {textAlign: 'right'},
+  centeredValue: {textAlign: 'center'},
   valueTarget: {justifyContent: 'center'},
   valueField: {
     minWidth: 76,

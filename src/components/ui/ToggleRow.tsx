@@ -30,9 +30,9 @@ export function ToggleRow({
   return (
     <PressableView
       role="switch"
-      aria-label={label}
+      aria-label={description ? `${label}: ${description}` : label}
       aria-checked={isOn}
-      accessibilityHint={description}
+
       onPress={() => onToggle(!isOn)}
       style={styles.row}>
       <View style={styles.texts}>
@@ -62,7 +62,7 @@ export function ToggleRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-  texts: {flex: 1, gap: 2},
+  texts: {flex: 1, gap: 2, paddingVertical: SPACING.xs},
   track: {width: 46, padding: 3, borderRadius: RADIUS.pill},
   thumb: {width: 22, height: 22, borderRadius: RADIUS.pill},
 });

@@ -7,6 +7,7 @@ import {createId} from '@/utils/createId';
 import {formatCount} from '@/utils/format';
 import {useAssetPicker, type MediaSource} from './useAssetPicker';
 import {useEditorSession} from './useEditorSession';
+import {useFillOffer} from './useFillOffer';
 
 export interface MediaImport {
   /** Puts each picked file on a new lane at the playhead. */
@@ -19,6 +20,7 @@ export interface MediaImport {
 
 export function useMediaImport(): MediaImport {
   const pickAssets = useAssetPicker();
+  const offerToFillLane = useFillOffer();
   const {documentStore, editorStore, player} = useEditorSession();
 
   const editor = editorStore.getState();
@@ -67,6 +69,7 @@ export function useMediaImport(): MediaImport {
           onPress() {
             commitEdit(project => putInSequence(project, mediaClipIds));
             editor.selectClip(mediaClipIds[0]);
+            offerToFillLane(mediaClipIds[0]);
           },
         },
       });

@@ -26,9 +26,9 @@ export class AppDriver {
     this.harness = harness;
   }
 
-  async launch() {
+  async launch(query = '') {
     await this.page.bringToFront();
-    await this.page.goto(process.env.KINOPLY_URL);
+    await this.page.goto(process.env.KINOPLY_URL + query);
     await this.page.addStyleTag({content: UNSCROLLABLE_TIMELINE_CSS});
   }
 
@@ -36,8 +36,12 @@ export class AppDriver {
     return this.page.evaluate(() => window.hapticTickCount);
   }
 
+  /** A control's name may go on after a colon, with its value or description. */
   getControl(role, name) {
-    return this.page.getByRole(role, {name, exact: true});
+    const escapedName = name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+    return this.page.getByRole(role, {
+      name: new RegExp(`^${escapedName}(: |$)`),
+    });
   }
 
   async tapButton(name) {

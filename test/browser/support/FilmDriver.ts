@@ -53,6 +53,11 @@ export class FilmDriver {
     return outputPath;
   }
 
+  async inspectSound(videoPath) {
+    await this.harness.selectFiles([videoPath]);
+    return this.harness.getCommands('inspect').inspectSound();
+  }
+
   async decodeVideo(
     videoPath,
     {frameIndexes = null, outputWidth = 160, outputHeight} = {},

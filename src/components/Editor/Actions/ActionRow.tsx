@@ -8,6 +8,7 @@ import {
   useEditor,
   useEditorSession,
 } from '@/hooks/editor/useEditorSession';
+import {useFillOffer} from '@/hooks/editor/useFillOffer';
 import {useSettledFrame} from '@/hooks/editor/useSettledFrame';
 import {useAppTheme} from '@/hooks/useAppTheme';
 import {RADIUS, SPACING} from '@/theme/metrics';
@@ -32,6 +33,7 @@ export function ActionRow<Subject>({
     commitEdit: useDocument(state => state.commitEdit),
     editor: useEditor(state => state),
     playheadFrame: useSettledFrame(),
+    offerToFillLane: useFillOffer(),
   };
   return (
     <ScrollView

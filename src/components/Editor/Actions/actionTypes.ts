@@ -11,6 +11,7 @@ export interface ActionContext {
   commitEdit: DocumentState['commitEdit'];
   editor: EditorState;
   player: Player;
+  offerToFillLane(clipId: string): void;
   analyzeSounds: SoundAnalysisState['analyzeProject'];
 }
 

@@ -12,7 +12,7 @@ import type {ClipLocation} from '@/engine/film/queries';
 import {findPainter} from '@/engine/render/layers/painters';
 import {createId} from '@/utils/createId';
 import type {ActionContext, EditorAction} from './actionTypes';
-import {CUT_TO_BEAT_ACTION} from './cutToBeatAction';
+import {AUTO_CUT_ACTION, CUT_TO_BEAT_ACTION} from './cuttingActions';
 
 type ClipContext = ActionContext & ClipLocation;
 
@@ -72,9 +72,14 @@ function createFramingBehavior(
   return {
     isAvailable: context =>
       isMedia(context) && applyFraming(context) !== context.project,
-    run: afterReveal(context =>
-      context.commitEdit(project => applyFraming({...context, project})),
-    ),
+    run: afterReveal(context => {
+      const isCommitted = context.commitEdit(project =>
+        applyFraming({...context, project}),
+      );
+      if (isCommitted && framing === 'fill') {
+        context.offerToFillLane(context.clip.id);
+      }
+    }),
   };
 }
 
@@ -86,7 +91,6 @@ export const CLIP_ACTIONS: readonly EditorAction<ClipLocation>[] = [
     isAvailable: ({clip}) => clip.kind === 'shape',
     run: afterReveal(({editor}) => editor.setActivePanel('shape')),
   },
-  CUT_TO_BEAT_ACTION,
   {
     label: 'Split',
     icon: 'scissors',
@@ -115,6 +119,8 @@ export const CLIP_ACTIONS: readonly EditorAction<ClipLocation>[] = [
   },
   {label: 'Fill', icon: 'maximize-2', ...createFramingBehavior('fill')},
   {label: 'Fit', icon: 'minimize-2', ...createFramingBehavior('fit')},
+  AUTO_CUT_ACTION,
+  CUT_TO_BEAT_ACTION,
   {
     label: 'Volume',
     icon: 'volume-2',

@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {RULER_HEIGHT_PT} from '@/hooks/editor/timeline/timelineMetrics';
-import {useEditor} from '@/hooks/editor/useEditorSession';
+import {useMediaImport} from '@/hooks/editor/useMediaImport';
 import {SPACING} from '@/theme/metrics';
 
 export function EmptyTimeline({isFolded}: {isFolded: boolean}): ReactElement {
-  const setActivePanel = useEditor(state => state.setActivePanel);
+  const {importAtPlayhead} = useMediaImport();
   return (
     <View style={[StyleSheet.absoluteFill, styles.empty]}>
       <AppText variant="subtitle" color="muted">
@@ -18,8 +18,8 @@ export function EmptyTimeline({isFolded}: {isFolded: boolean}): ReactElement {
           isCompact
           variant="secondary"
           icon="plus"
-          label="Add a layer"
-          onPress={() => setActivePanel('add')}
+          label="Add photos or videos"
+          onPress={() => importAtPlayhead('photos')}
         />
       )}
     </View>

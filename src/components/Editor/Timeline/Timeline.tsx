@@ -19,6 +19,7 @@ import {useAppTheme} from '@/hooks/useAppTheme';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {SPACING} from '@/theme/metrics';
 import {EmptyTimeline} from './EmptyTimeline';
+import {GestureHint} from './GestureHint';
 import {LaneRow} from './LaneRow';
 import {Ruler} from './Ruler';
 import {ScrollingTrack} from './ScrollingTrack';
@@ -90,6 +91,7 @@ export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
         ) : (
           <TimelineGuides />
         )}
+        <GestureHint />
       </View>
     </TimelineContext>
   );
@@ -97,7 +99,7 @@ export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
 
 const styles = StyleSheet.create({
   container: {height: FOLDED_HEIGHT_PT, borderTopWidth: 1, overflow: 'hidden'},
-  expanded: {flexGrow: 1},
+  expanded: {flexGrow: 1, flexShrink: 1},
   viewport: {flex: 1, overflow: 'hidden'},
   ruler: {height: RULER_HEIGHT_PT, pointerEvents: 'none'},
 });

@@ -13,7 +13,7 @@ import {colorSchema} from '@/engine/film/fieldSchemas';
 import {useEditor} from '@/hooks/editor/useEditorSession';
 import {RADIUS, SPACING, TOUCH_TARGET_PT} from '@/theme/metrics';
 
-const SPECTRUM_HEIGHT_PT = 84;
+const SPECTRUM_HEIGHT_PT = 74;
 const OPAQUE_HEX_LENGTH = 7;
 
 interface ColorPickerProps {
@@ -66,7 +66,7 @@ export function ColorPicker({
         <Chip
           icon="edit-2"
           label={value.toUpperCase()}
-          aria-label={`${label} hex code`}
+          aria-label={`${label} hex code: ${value}`}
           onPress={handleHexPress}
         />
         <View role="radiogroup" aria-label="Swatches" style={styles.swatches}>

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Icon, type IconName} from '@/components/ui/Icon';
 import {SPACING} from '@/theme/metrics';
@@ -18,22 +18,23 @@ export function PanelPrompt({
   children,
 }: PanelPromptProps): ReactElement {
   return (
-    <View style={styles.prompt}>
+    <ScrollView bounces={false} contentContainerStyle={styles.prompt}>
       <Icon name={icon} size={28} color="muted" />
       <AppText variant="subtitle" color="muted" style={styles.message}>
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   message: {textAlign: 'center', paddingHorizontal: SPACING.xxl},
   actions: {maxWidth: '100%'},

@@ -1,12 +1,6 @@
-import {useRef, type ReactElement, type ReactNode} from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
-import {Chip} from '@/components/ui/Chip';
-import type {ChoiceProps} from '@/components/ui/ChipRow';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ChipRow, type ChoiceProps} from '@/components/ui/ChipRow';
 import {IconButton} from '@/components/ui/IconButton';
 import {SPACING} from '@/theme/metrics';
 
@@ -16,30 +10,11 @@ interface PanelTabsProps<Value> extends ChoiceProps<Value> {
   children?: ReactNode;
 }
 
-/** The top row of a panel with many tabs. It opens scrolled to the selected one. */
+/** The top row of a panel with many tabs. */
 export function PanelTabs<Value extends string | number>({
-  label,
-  choices,
-  selectedValue,
-  onSelect,
   onBack,
-  children,
+  ...rowProps
 }: PanelTabsProps<Value>): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
-
-  function handleSelectedLayout({
-    nativeEvent: {layout},
-  }: LayoutChangeEvent): void {
-    if (!hasScrolled.current) {
-      hasScrolled.current = true;
-      scroller.current?.scrollTo({
-        x: Math.max(0, layout.x - SPACING.xxxl),
-        animated: false,
-      });
-    }
-  }
-
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -49,39 +24,14 @@ export function PanelTabs<Value extends string | number>({
           onPress={onBack}
         />
       )}
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[
-          styles.row,
-          onBack ? styles.endInset : styles.inset,
-        ]}>
-        {children}
-        <View role="tablist" aria-label={label} style={styles.row}>
-          {choices.map(choice => (
-            <Chip
-              key={choice.value}
-              role="tab"
-              label={choice.label}
-              isSelected={choice.value === selectedValue}
-              onLayout={
-                choice.value === selectedValue
-                  ? handleSelectedLayout
-                  : undefined
-              }
-              onPress={() => onSelect(choice.value)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <View style={styles.tabs}>
+        <ChipRow role="tab" {...rowProps} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs},
-  row: {flexDirection: 'row', gap: SPACING.sm},
-  inset: {paddingHorizontal: SPACING.lg},
-  endInset: {paddingRight: SPACING.lg},
+  tabs: {flex: 1},
 });

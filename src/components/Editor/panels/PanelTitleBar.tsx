@@ -29,8 +29,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     paddingTop: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -25,7 +25,7 @@ export function AddTile({
       <View style={[styles.iconBox, {backgroundColor: colors.raised}]}>
         <Icon name={icon} />
       </View>
-      <AppText variant="tab" style={styles.label}>
+      <AppText variant="tile" style={styles.label}>
         {label}
       </AppText>
     </PressableView>
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.card,
   },
-  label: {fontSize: 11, textAlign: 'center'},
+  label: {textAlign: 'center'},
 });

@@ -125,7 +125,7 @@ export function AnimatePanel(): ReactElement {
         <AppText
           variant="caption"
           color="muted"
-          numberOfLines={2}
+
           style={styles.side}>
           {describeSegment(clip, segment, fps)}
         </AppText>

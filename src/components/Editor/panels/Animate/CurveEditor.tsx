@@ -53,7 +53,7 @@ export function CurveEditor({
 const styles = StyleSheet.create({
   editor: {flex: 1, flexDirection: 'row'},
   graph: {flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm},
-  sidebar: {width: 156},
+  sidebar: {minWidth: 156},
   presets: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -10,8 +10,9 @@ import {useLayerInsertion} from '@/hooks/editor/useLayerInsertion';
 import {DepthSection} from './DepthSection';
 import {FocusSection} from './FocusSection';
 import {LensSection} from './LensSection';
-import {MovesSection, SpreadChip} from './MovesSection';
+import {MovesSection} from './MovesSection';
 import {POSE_SECTIONS, PoseSection} from './PoseSection';
+import {SpreadChip} from './SpreadChip';
 
 const SECTIONS = ['Moves', 'Depth', 'Focus', 'Lens', ...POSE_SECTIONS] as const;
 type Section = (typeof SECTIONS)[number];

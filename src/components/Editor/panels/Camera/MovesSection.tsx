@@ -3,31 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '@/components/ui/Chip';
 import {CAMERA_MOVES, type CameraMove} from '@/data/cameraMoves';
 import {applyCameraMove} from '@/engine/edits/camera';
-import {spreadInDepth} from '@/engine/edits/depth';
 import type {Clip} from '@/engine/film/model';
 import {getEndFrame} from '@/engine/film/time';
-import {useEditor, useEditorSession} from '@/hooks/editor/useEditorSession';
+import {useEditorSession} from '@/hooks/editor/useEditorSession';
 import {useLayerInsertion} from '@/hooks/editor/useLayerInsertion';
 import {SPACING} from '@/theme/metrics';
+import {SpreadChip} from './SpreadChip';
 
 const NO_MOVE: CameraMove = {name: 'Reset camera', ranges: {}};
-
-export function SpreadChip(): ReactElement {
-  const {addCamera} = useLayerInsertion();
-  const setNotice = useEditor(state => state.setNotice);
-
-  function handlePress(): void {
-    // The layers keep their apparent size, so the canvas alone would not show that anything happened.
-    if (addCamera(spreadInDepth)) {
-      setNotice({
-        tone: 'info',
-        message: 'Layers spread. Now pick a move.',
-      });
-    }
-  }
-
-  return <Chip icon="layers" label="Spread in depth" onPress={handlePress} />;
-}
 
 export function MovesSection({camera}: {camera: Clip}): ReactElement {
   const {player} = useEditorSession();
@@ -71,6 +54,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  wideCell: {flexGrow: 1, flexBasis: '45%'},
-  cell: {flexGrow: 1, flexBasis: '30%'},
+  wideCell: {flexGrow: 1, minWidth: '45%'},
+  cell: {flexGrow: 1, minWidth: '30%'},
 });

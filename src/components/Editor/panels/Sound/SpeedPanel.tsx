@@ -47,6 +47,7 @@ export function SpeedPanel(): ReactElement {
           onCommit={commitDraft}
         />
         <SegmentedControl
+          sizesToLabels
           label="Common speeds"
           choices={SPEED_CHOICES}
           selectedValue={clip.speed}

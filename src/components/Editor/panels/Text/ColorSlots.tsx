@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ColorPicker} from '@/components/Editor/panels/ColorPicker';
+import {PanelBody} from '@/components/Editor/panels/PanelBody';
 import {PanelSection} from '@/components/Editor/panels/PanelColumns';
 import {PanelTabs} from '@/components/Editor/panels/PanelTabs';
 import {AppText} from '@/components/ui/AppText';
@@ -75,20 +76,22 @@ export function ColorSlotEditor({
         onSelect={onEditColor}
         onBack={() => onEditColor(null)}
       />
-      <PanelSection>
-        <ColorPicker
-          key={`${clip.id} ${slot.key}`}
-          allowsAlpha
-          label={`${slot.name} colour`}
-          value={slot.color}
-          onChange={color =>
-            previewEdit(project =>
-              setPayloadFields(project, clip.id, slot.createFields(color)),
-            )
-          }
-          onCommit={commitDraft}
-        />
-      </PanelSection>
+      <PanelBody>
+        <PanelSection>
+          <ColorPicker
+            key={`${clip.id} ${slot.key}`}
+            allowsAlpha
+            label={`${slot.name} colour`}
+            value={slot.color}
+            onChange={color =>
+              previewEdit(project =>
+                setPayloadFields(project, clip.id, slot.createFields(color)),
+              )
+            }
+            onCommit={commitDraft}
+          />
+        </PanelSection>
+      </PanelBody>
     </>
   );
 }

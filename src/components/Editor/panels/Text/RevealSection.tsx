@@ -8,7 +8,8 @@ import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import type {RevealUnit, TextProps} from '@/engine/film/payloads/text';
 import {isRevealed} from '@/engine/text/presets';
 import {findFittedStaggerMs} from '@/engine/text/scene/timing';
-import {resolveTextProps} from '@/engine/text/textProps';
+import {getTextLook} from '@/engine/text/presets';
+import {getLookProps, resolveTextProps} from '@/engine/text/textProps';
 import {useDocument} from '@/hooks/editor/useEditorSession';
 import {useTextEditing} from '@/hooks/editor/useTextEditing';
 import {useServices} from '@/hooks/useAppContext';
@@ -25,6 +26,14 @@ const REVEAL_UNITS: Choice<RevealUnit>[] = [
   {value: 'word', label: 'Word'},
   {value: 'line', label: 'Line'},
 ];
+
+/** A stagger that suits letters would bring in a whole sentence of words at once. */
+const DEFAULT_STAGGERS_MS: Record<RevealUnit, number> = {
+  none: 0,
+  letter: 50,
+  word: 220,
+  line: 450,
+};
 
 export function RevealSection({clip}: SectionProps): ReactElement {
   const services = useServices();
@@ -45,6 +54,13 @@ export function RevealSection({clip}: SectionProps): ReactElement {
   function handleChange(fields: Partial<TextProps>): void {
     setTextProps(clip.id, fields);
     playReveal(clip.id);
+  }
+
+  function handleUnitSelect(unit: RevealUnit): void {
+    const look = getLookProps(getTextLook(clip.payload));
+    const staggerMs =
+      unit === look.revealUnit ? look.staggerMs : DEFAULT_STAGGERS_MS[unit];
+    handleChange(unit === revealUnit ? {} : {revealUnit: unit, staggerMs});
   }
 
   const action =
@@ -71,7 +87,7 @@ export function RevealSection({clip}: SectionProps): ReactElement {
           label="Reveal by"
           choices={REVEAL_UNITS}
           selectedValue={revealUnit}
-          onSelect={unit => handleChange({revealUnit: unit})}
+          onSelect={handleUnitSelect}
         />
       </SectionRow>
       {isRevealed(revealUnit) ? (

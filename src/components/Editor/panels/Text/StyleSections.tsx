@@ -48,10 +48,10 @@ export function LayoutSection({clip}: SectionProps): ReactElement {
 
 export function SpacingSection({clip}: SectionProps): ReactElement {
   return (
-    <PanelColumns>
+    <SectionRow>
       <TextSlider clip={clip} field="trackingEm" />
       <TextSlider clip={clip} field="lineHeightEm" />
-    </PanelColumns>
+    </SectionRow>
   );
 }
 

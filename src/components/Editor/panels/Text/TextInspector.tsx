@@ -58,6 +58,8 @@ export function TextInspector({
   const Section = SECTIONS[sectionName];
   const singleLineText = text.trim().replace(/\s+/g, ' ');
 
+  const wordsLabel = singleLineText || 'Type your words';
+
   if (colorSlotKey !== null) {
     return (
       <ColorSlotEditor
@@ -71,7 +73,7 @@ export function TextInspector({
     <ScrollView bounces={false} contentContainerStyle={styles.body}>
       <View style={styles.header}>
         <PressableView
-          aria-label="Edit words"
+          aria-label={`Edit words: ${wordsLabel}`}
           onPress={() => editWords(clip.id, text)}
           style={styles.wordsTarget}>
           <View style={[styles.words, {borderColor: colors.track}]}>
@@ -81,7 +83,7 @@ export function TextInspector({
               color={singleLineText ? 'text' : 'muted'}
               numberOfLines={1}
               style={styles.wordsLabel}>
-              {singleLineText || 'Type your words'}
+              {wordsLabel}
             </AppText>
           </View>
         </PressableView>

@@ -1,28 +1,25 @@
-import {cutToBeat} from '@/engine/edits/cutToBeat';
+import {cutToBeat, findLaneToCut} from '@/engine/edits/cutToBeat';
 import type {Lane} from '@/engine/film/model';
 import {listBeatFrames} from '@/engine/sound/analysis';
-import type {ActionContext, EditorAction} from './actionTypes';
+import type {EditorAction} from './actionTypes';
 
-/** The selected lane or, for a selected sound, the picture lane with the most clips. */
-function findLaneToCut({
-  project,
-  lane,
-}: ActionContext & {lane: Lane}): Lane | undefined {
-  return lane.kind === 'sound'
-    ? project.lanes
-        .filter(other => other.kind === 'media')
-        .sort((a, b) => b.clips.length - a.clips.length)[0]
-    : lane;
-}
+export const AUTO_CUT_ACTION: EditorAction<{lane: Lane}> = {
+  label: 'Auto cut',
+  icon: 'zap',
+  isAvailable: ({project, lane}) =>
+    findLaneToCut(project, lane)?.kind === 'media',
+  run: ({editor}) => editor.setActivePanel('autoCut'),
+};
 
 export const CUT_TO_BEAT_ACTION: EditorAction<{lane: Lane}> = {
   label: 'Cut to the beat',
   icon: 'activity',
   isAvailable: context =>
     context.project.lanes.some(lane => lane.kind === 'sound') &&
-    (findLaneToCut(context)?.clips.length ?? 0) > 1,
+    findLaneToCut(context.project, context.lane) !== undefined,
   async run(context) {
-    const laneId = findLaneToCut(context)?.id ?? context.lane.id;
+    const laneId =
+      findLaneToCut(context.project, context.lane)?.id ?? context.lane.id;
     const analyses = await context.analyzeSounds(context.project);
     if (
       context.commitEdit(project =>
