@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useStore} from 'zustand';
+import {hasQueryFlag, reloadWithQueryFlag} from './queryFlags';
 import {simulation, type Simulation} from './simulation';
 
 const SWITCHES: [keyof Simulation, string][] = [
@@ -8,10 +9,21 @@ const SWITCHES: [keyof Simulation, string][] = [
   ['isInBackground', 'App is in the background'],
 ];
 
+const SHORTCUTS = [
+  ['Wheel', 'Zoom, dolly or scale'],
+  ['Space', 'Play or pause'],
+  ['← →', 'Step one frame'],
+  ['Ctrl/⌘ Z', 'Undo; with Shift, redo'],
+  ['Esc', 'Close or deselect'],
+];
+
 export function PreviewTools(): ReactElement {
   const state = useStore(simulation);
   return (
     <>
+      <button onClick={() => reloadWithQueryFlag('samples', true)}>
+        Load sample films
+      </button>
       <label>
         <input
           type="checkbox"
@@ -22,6 +34,16 @@ export function PreviewTools(): ReactElement {
           }
         />
         Landscape
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          checked={hasQueryFlag('largeText')}
+          onChange={event =>
+            reloadWithQueryFlag('largeText', event.target.checked)
+          }
+        />
+        Large text
       </label>
       {SWITCHES.map(([key, label]) => (
         <label key={key}>
@@ -35,6 +57,14 @@ export function PreviewTools(): ReactElement {
           {label}
         </label>
       ))}
+      <dl>
+        {SHORTCUTS.map(([input, action]) => (
+          <Fragment key={input}>
+            <dt>{input}</dt>
+            <dd>{action}</dd>
+          </Fragment>
+        ))}
+      </dl>
     </>
   );
 }

@@ -1,17 +1,34 @@
 import {createRoot} from 'react-dom/client';
 import {createServices} from '@/services/createServices';
+import {enlargeTextStyles} from './enlargeTextStyles';
+import {installKeyboardShortcuts} from './input/keyboardShortcuts';
+import {installRowScrolling} from './input/rowScrolling';
+import {installWheelPinch} from './input/wheelPinch';
 import {loadInterfaceFonts} from './loadInterfaceFonts';
 import {createBrowserPorts} from './ports/createBrowserPorts';
 import {PreviewTools} from './PreviewTools';
+import {hasQueryFlag} from './queryFlags';
+import {storeSampleFilms} from './samples/films/storeSampleFilms';
 import {simulation} from './simulation';
 
 const [ports] = await Promise.all([createBrowserPorts(), loadInterfaceFonts()]);
 const services = createServices(ports);
+if (hasQueryFlag('samples')) {
+  await storeSampleFilms(services);
+}
+if (hasQueryFlag('largeText')) {
+  enlargeTextStyles();
+}
 // Skia's React bindings capture CanvasKit on import, so the app loads after the ports.
 const {App} = await import('../App');
 
 // For the browser's console and for browser tests.
 Object.assign(window, {kinoply: {services, simulation}});
 
-createRoot(document.getElementById('app')!).render(<App services={services} />);
+const appElement = document.getElementById('app')!;
+installKeyboardShortcuts(appElement);
+installRowScrolling(appElement);
+installWheelPinch(appElement);
+
+createRoot(appElement).render(<App services={services} />);
 createRoot(document.getElementById('tools')!).render(<PreviewTools />);

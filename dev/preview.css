@@ -51,6 +51,28 @@ body {
       14px Inter-Medium,
       sans-serif;
   }
+  #tools button {
+    padding: 12px 16px;
+    border: 0;
+    border-radius: 12px;
+    background: #e8eaed;
+    color: #202124;
+    font: inherit;
+    cursor: pointer;
+  }
+
+  #tools dl {
+    display: grid;
+    grid-template-columns: auto auto;
+    gap: 8px 12px;
+    font-size: 12px;
+  }
+
+  #tools dd {
+    margin: 0;
+    color: #9aa0a6;
+  }
+
   #tools label {
     display: flex;
     gap: 8px;
