@@ -3,6 +3,7 @@ import type {TransitionDesign} from './design';
 export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   {
     name: 'Dissolve',
+    isStationary: true,
     body: `
       return mix(from.eval(point), to.eval(point), progress);`,
   },

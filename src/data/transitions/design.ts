@@ -10,6 +10,8 @@ export interface TransitionDesign {
   variants?: Record<string, TransitionParameters>;
   /** The body of `half4 main(float2 point)`. */
   body: string;
+  /** The body samples its inputs at `point` only, so full-size footage needs no filtering. */
+  isStationary?: boolean;
   /** `vector` is an SkSL expression of `point`: the streak's length and direction, or the disc's radius. */
   blur?: {kernel: BlurKernel; vector: string};
 }

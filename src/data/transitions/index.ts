@@ -23,6 +23,7 @@ export interface TransitionPreset {
   shader: string;
   /** The values of the uniforms that follow the contract's own. */
   parameters: number[];
+  isStationary: boolean;
   blur?: {kernel: BlurKernel; shader: string};
 }
 
@@ -72,6 +73,7 @@ function createPresets(
       name,
       shader: `${header}${library}half4 main(float2 point) {${body}\n}`,
       parameters: Object.values(parameters).flat(),
+      isStationary: design.isStationary ?? false,
       blur: blur && {
         kernel: blur.kernel,
         shader: createBlurShader(header, blur.vector),

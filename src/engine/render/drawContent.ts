@@ -17,6 +17,7 @@ import type {
   PlacedFrame,
   PlannedLayer,
   ShaderPainter,
+  SourceFrame,
 } from './types';
 
 export interface ContentStyle {
@@ -75,6 +76,16 @@ function mapsPixelsOneToOne(matrix: Matrix3): boolean {
   );
 }
 
+/** `matrix` maps the frame's pixels to the pixels at which the shader is evaluated. */
+export function chooseFrameShader(
+  frame: SourceFrame,
+  matrix: Matrix3,
+): SkShader {
+  return (
+    (mapsPixelsOneToOne(matrix) && frame.getNearestShader?.()) || frame.shader
+  );
+}
+
 function shadeFrame(
   {frame, matrix: toLayerPlane}: PlacedFrame,
   layer: PlannedLayer,
@@ -85,9 +96,7 @@ function shadeFrame(
   const matrix = multiplyMatrix3(getOutputMatrix(layer, context), toLayerPlane);
   const toFramePixels = invertMatrix3(toLayerPlane);
   const bounds = toFramePixels && projectBounds(layerBounds, toFramePixels);
-  const source =
-    (isDirect && mapsPixelsOneToOne(matrix) && frame.getNearestShader?.()) ||
-    frame.shader;
+  const source = isDirect ? chooseFrameShader(frame, matrix) : frame.shader;
   return (
     bounds && {
       shader: applyGrade(

@@ -5,6 +5,7 @@ import {
   multiplyMatrix3,
 } from '@/engine/geometry/matrix3';
 import {createCenteredRect, type Rect} from '@/engine/geometry/rect';
+import {chooseFrameShader, getOutputMatrix} from '@/engine/render/drawContent';
 import {drawLayer} from '@/engine/render/drawLayer';
 import {applyGrade} from '@/engine/render/effects/grade';
 import {placeOverBounds} from '@/engine/render/effects/region';
@@ -82,29 +83,47 @@ function fillsFrame(
 
 function createPictureShader(
   layer: PlannedLayer,
+  isStationary: boolean,
   context: DrawContext,
 ): SkShader {
   const {resources, outputScale} = context;
   const bounds = mediaPainter.getContentBounds(layer, context);
+  const placed = mediaPainter.findPlacedFrame?.(layer, context);
+  if (placed && fillsFrame(layer, bounds, context)) {
+    // Each nested transform costs a matrix product per sample, so this case uses only one.
+    const source = isStationary
+      ? chooseFrameShader(
+          placed.frame,
+          multiplyMatrix3(getOutputMatrix(layer, context), placed.matrix),
+        )
+      : placed.frame.shader;
+    const toFrameUnits = multiplyMatrix3(
+      TO_FRAME_UNITS,
+      multiplyMatrix3(layer.matrix, placed.matrix),
+    );
+    return transformShader(
+      applyGrade(source, layer.clip.grade, bounds, resources, placed.matrix),
+      toFrameUnits,
+      resources,
+    );
+  }
   const graded = applyGrade(
     mediaPainter.createShader(layer, context),
     layer.clip.grade,
     bounds,
     resources,
   );
-  const clipped = fillsFrame(layer, bounds, context)
-    ? graded
-    : createEffectShader(
-        CLIP_TO_BOUNDS_SKSL,
-        [
-          bounds.width / 2,
-          bounds.height / 2,
-          getLayerScale(layer) * outputScale,
-          layer.opacity,
-        ],
-        [graded],
-        resources,
-      );
+  const clipped = createEffectShader(
+    CLIP_TO_BOUNDS_SKSL,
+    [
+      bounds.width / 2,
+      bounds.height / 2,
+      getLayerScale(layer) * outputScale,
+      layer.opacity,
+    ],
+    [graded],
+    resources,
+  );
   return transformShader(
     clipped,
     multiplyMatrix3(TO_FRAME_UNITS, layer.matrix),
@@ -115,10 +134,11 @@ function createPictureShader(
 /** The layer in normal blend and in frame units. A flat, sharp, unmasked picture takes no offscreen pass. */
 export function createInputShader(
   layer: PlannedLayer,
+  isStationary: boolean,
   context: DrawContext,
 ): SkShader {
   if (isPlainPicture(layer)) {
-    return createPictureShader(layer, context);
+    return createPictureShader(layer, isStationary, context);
   }
   const {resources, outputSize} = context;
   const captured = renderOffscreen(outputSize, resources, canvas =>

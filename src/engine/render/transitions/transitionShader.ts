@@ -84,7 +84,9 @@ export function createTransitionShader(
       fillWithShader(canvas, source, resources),
     );
 
-  const inputs = [from, to].map(layer => createInputShader(layer, context));
+  const inputs = [from, to].map(layer =>
+    createInputShader(layer, preset.isStationary, context),
+  );
   let shader = createEffectShader(
     preset.shader,
     uniforms,
