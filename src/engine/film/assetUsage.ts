@@ -19,6 +19,7 @@ const serializeOpenFields = memoizeByIdentity(
 
 function serializeUnknownData({
   unknownFields,
+  unknownRecords,
   lanes,
   masks,
   assets,
@@ -33,6 +34,7 @@ function serializeUnknownData({
   return (
     JSON.stringify([
       unknownFields,
+      unknownRecords,
       records.map(record => record.unknownFields),
     ]) + clipTexts.join('')
   );

@@ -17,7 +17,8 @@ export const LANE_KINDS = [
 ] as const;
 export type LaneKind = (typeof LANE_KINDS)[number];
 
-export type AssetType = 'image' | 'video' | 'sound';
+export const ASSET_TYPES = ['image', 'video', 'sound'] as const;
+export type AssetType = (typeof ASSET_TYPES)[number];
 
 export const EASINGS = [
   'linear',
@@ -29,17 +30,19 @@ export const EASINGS = [
 /** `custom` reads the keyframe's `curve`. */
 export type Easing = (typeof EASINGS)[number] | 'custom';
 
-export type KeyframeProperty =
-  | 'posX'
-  | 'posY'
-  | 'posZ'
-  | 'scale'
-  | 'rotation'
-  | 'opacity'
-  | 'orbit'
-  | 'tilt'
-  | 'dolly'
-  | 'focusDistance';
+export const KEYFRAME_PROPERTIES = [
+  'posX',
+  'posY',
+  'posZ',
+  'scale',
+  'rotation',
+  'opacity',
+  'orbit',
+  'tilt',
+  'dolly',
+  'focusDistance',
+] as const;
+export type KeyframeProperty = (typeof KEYFRAME_PROPERTIES)[number];
 
 export type MaskMode = 'inside' | 'cutout' | 'luma';
 

@@ -1,13 +1,12 @@
 import type {Lane, Project} from './model';
-import {getFilmFrameCount} from './time';
+import {getFilmFrameCount, isFollowingFilm} from './time';
 
 /** Resizes each `followsFilm` clip that is alone on its lane to span the film. */
 export function syncFollowingClips(project: Project): Project {
   const frameCount = getFilmFrameCount(project);
-  const isOutdated = ({clips}: Lane): boolean =>
-    clips.length === 1 &&
-    clips[0].followsFilm &&
-    (clips[0].startFrame !== 0 || clips[0].frameCount !== frameCount);
+  const isOutdated = (lane: Lane): boolean =>
+    isFollowingFilm(lane) &&
+    (lane.clips[0].startFrame !== 0 || lane.clips[0].frameCount !== frameCount);
   if (!project.lanes.some(isOutdated)) {
     return project;
   }

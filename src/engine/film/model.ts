@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import type {Aspect} from './constants';
 import type {
+  RecordListName,
   assetSchema,
   clipSchema,
   cropSchema,
@@ -27,7 +28,7 @@ type ModelRecord<
 
 export type Grade = z.infer<typeof gradeSchema>;
 export type Crop = z.infer<typeof cropSchema>;
-export type Asset = ModelRecord<typeof assetSchema>;
+export type Asset = ModelRecord<typeof assetSchema, 'projectId'>;
 export type Mask = ModelRecord<typeof maskSchema>;
 export type Payload = Readonly<Record<string, unknown>>;
 
@@ -60,7 +61,10 @@ export interface Transition extends ModelRecord<
   readonly frameCount: number;
 }
 
-export interface Lane extends ModelRecord<typeof laneSchema, 'order'> {
+export interface Lane extends ModelRecord<
+  typeof laneSchema,
+  'order' | 'projectId'
+> {
   /** Sorted by `startFrame`, with no overlap. */
   readonly clips: readonly Clip[];
   readonly transitions: readonly Transition[];
@@ -73,6 +77,8 @@ export interface Project extends ModelRecord<
   readonly aspect: Aspect;
   /** The stored frame fields of a ratio that this version lacks. */
   readonly unknownAspect?: {shownAs: Aspect; storedFields: object};
+  /** Stored records that this version cannot read. They are written back unchanged. */
+  readonly unknownRecords?: Partial<Record<RecordListName, readonly object[]>>;
   readonly assets: readonly Asset[];
   /** Bottom lane first. */
   readonly lanes: readonly Lane[];

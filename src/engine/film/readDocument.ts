@@ -1,11 +1,18 @@
 import type {z} from 'zod';
 import {UserError} from '@/utils/UserError';
-import {FORMAT_VERSION, LIMITS} from './constants';
+import {LIMITS} from './constants';
 import {syncFollowingClips} from './followingClips';
 import type {Clip, Lane, Project} from './model';
+import {
+  hasNewerVersion,
+  isRawObject,
+  normalizeDocument,
+  type RawObject,
+} from './rawDocument';
 import {toModelClip, toModelFields, toModelKeyframe} from './records';
 import {
   PAYLOAD_SCHEMAS,
+  RECORD_LIST_NAMES,
   assetSchema,
   documentSchema,
   laneSchema,
@@ -16,16 +23,8 @@ import {
 } from './schema';
 import {storedMsToFrames} from './time';
 import {resolveAspect} from './unknownAspect';
+import {separateUnknownRecords} from './unknownRecords';
 import {TOO_MANY_CLIPS, findViolation} from './validation';
-
-const RECORD_LISTS = [
-  'assets',
-  'lanes',
-  'clips',
-  'keyframes',
-  'masks',
-  'transitions',
-] as const;
 
 export const UNOPENABLE_FILM = "This film can't be opened.";
 export const NEWER_VERSION = 'Made with a newer version';
@@ -37,13 +36,15 @@ export function createOpenError(cause: string): UserError {
 /** Parses and validates the text of a project.json. Throws a `UserError` that names the cause. */
 export function readDocument(text: string): Project {
   const json = parseJson(text);
+  if (!isRawObject(json)) {
+    throw createOpenError('Its project.json does not describe a film.');
+  }
   checkSizeLimits(json);
+  normalizeDocument(json);
   try {
-    return toProject(json);
+    return readKnownRecords(json);
   } catch (error) {
-    const version = (json as {formatVersion?: unknown} | null)?.formatVersion;
-    const isNewer = typeof version === 'number' && version > FORMAT_VERSION;
-    throw isNewer && error instanceof UserError
+    throw hasNewerVersion(json) && error instanceof UserError
       ? new UserError(
           NEWER_VERSION,
           `Update Kinoply to open this film. ${error.detail}`,
@@ -52,7 +53,21 @@ export function readDocument(text: string): Project {
   }
 }
 
-function toProject(json: unknown): Project {
+/** Reads the whole document, or else the part of it that this version knows. */
+function readKnownRecords(json: RawObject): Project {
+  try {
+    return toProject(json);
+  } catch (error) {
+    const separated = separateUnknownRecords(json);
+    if (!separated) {
+      throw error;
+    }
+    const {readableJson, unknownRecords} = separated;
+    return {...toProject(readableJson), unknownRecords};
+  }
+}
+
+function toProject(json: RawObject): Project {
   const stored = parseWithSchema(documentSchema, json, 'project.json');
   checkReferences(stored);
   const project = nestRecords(stored);
@@ -82,8 +97,8 @@ function exceedsDepth(value: unknown, maxDepth: number): boolean {
   );
 }
 
-function checkSizeLimits(json: unknown): void {
-  const clips = (json as {clips?: unknown} | null)?.clips;
+function checkSizeLimits(json: RawObject): void {
+  const {clips} = json;
   if (Array.isArray(clips) && clips.length > LIMITS.clipCount) {
     throw createOpenError(TOO_MANY_CLIPS);
   }
@@ -110,7 +125,7 @@ function parseWithSchema<Output>(
 }
 
 function checkReferences(stored: ProjectDocument): void {
-  for (const listName of RECORD_LISTS) {
+  for (const listName of RECORD_LIST_NAMES) {
     const ids = new Set(stored[listName].map(record => record.id));
     if (ids.size < stored[listName].length) {
       throw createOpenError(`Two of its ${listName} have the same id.`);
@@ -199,7 +214,7 @@ function nestRecords(stored: ProjectDocument): Project {
         frameCount: storedMsToFrames(transition.durationMs, fps),
       }));
     return {
-      ...toModelFields(laneSchema, record, ['order']),
+      ...toModelFields(laneSchema, record, ['order', 'projectId']),
       clips,
       transitions,
     };
@@ -210,10 +225,12 @@ function nestRecords(stored: ProjectDocument): Project {
       'width',
       'height',
       'durationMs',
-      ...RECORD_LISTS,
+      ...RECORD_LIST_NAMES,
     ]),
     ...resolveAspect(stored),
-    assets: stored.assets.map(asset => toModelFields(assetSchema, asset)),
+    assets: stored.assets.map(asset =>
+      toModelFields(assetSchema, asset, ['projectId']),
+    ),
     masks: stored.masks.map(mask => toModelFields(maskSchema, mask)),
     lanes: [...stored.lanes].sort((a, b) => a.order - b.order).map(nestLane),
   };

@@ -33,6 +33,8 @@ const dateTimeSchema = z
     'expected an ISO 8601 date and time',
   )
   .meta({format: 'date-time'});
+/** Derived: it is always written as the film's `id`. */
+const projectIdSchema = z.string().optional();
 const cropInsetSchema = z.number().min(0).max(1).default(0);
 
 export const gradeSchema = z.object({
@@ -56,6 +58,7 @@ export const cropSchema = z.object({
 
 export const assetSchema = z.object({
   id: z.string(),
+  projectId: projectIdSchema,
   /** The path inside a package. On the device, media is looked up by `hash`. */
   localPath: z.string(),
   type: createOpenEnumSchema<AssetType>(),
@@ -69,6 +72,7 @@ export const assetSchema = z.object({
 
 export const laneSchema = z.object({
   id: z.string(),
+  projectId: projectIdSchema,
   order: zeroByDefault,
   kind: createOpenEnumSchema<LaneKind>(),
   locked: z.boolean().default(false),
@@ -162,6 +166,20 @@ export const projectFieldsSchema = z.object({
   updatedAt: dateTimeSchema,
 });
 
+export const RECORD_SCHEMAS = {
+  assets: assetSchema,
+  lanes: laneSchema,
+  clips: clipSchema,
+  keyframes: keyframeSchema,
+  masks: maskSchema,
+  transitions: transitionSchema,
+};
+export type RecordListName = keyof typeof RECORD_SCHEMAS;
+/** A list comes after the lists that its records belong to. */
+export const RECORD_LIST_NAMES = Object.keys(
+  RECORD_SCHEMAS,
+) as RecordListName[];
+
 export const documentSchema = projectFieldsSchema
   .extend({
     assets: z.array(assetSchema.loose()).default([]),
@@ -176,7 +194,7 @@ export const documentSchema = projectFieldsSchema
 export type ProjectDocument = z.infer<typeof documentSchema>;
 
 /** Payload schemas by lane kind. Omitted fields are resolved at draw time. */
-export const PAYLOAD_SCHEMAS = new Map<string, z.ZodType>([
+export const PAYLOAD_SCHEMAS = new Map<string, z.ZodObject>([
   ['text', textPropsSchema.partial().loose()],
   ['shape', shapePropsSchema.partial().loose()],
   ['overlay', overlayPropsSchema.partial().loose()],

@@ -1,6 +1,6 @@
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {DEFAULT_CLIP_MS, LANE_KINDS} from './constants';
-import type {Clip, Project} from './model';
+import type {Clip, Lane, Project} from './model';
 
 /** Times are compared within 1 µs. */
 export const TIME_EPSILON_MS = 0.001;
@@ -62,6 +62,11 @@ export function getSourceOutMs(clip: Clip, fps: number): number {
   return clip.sourceInMs + framesToMs(clip.frameCount, fps) * clip.speed;
 }
 
+/** `followsFilm` applies only to a clip that is alone on its lane. */
+export function isFollowingFilm({clips}: Lane): boolean {
+  return clips.length === 1 && clips[0].followsFilm;
+}
+
 /** The film ends with its last clip of a known kind that does not follow the film. */
 export const getFilmFrameCount = memoizeByIdentity(
   (project: Project): number => {
@@ -70,7 +75,7 @@ export const getFilmFrameCount = memoizeByIdentity(
       const lastClip = lane.clips[lane.clips.length - 1];
       if (
         lastClip &&
-        !lastClip.followsFilm &&
+        !isFollowingFilm(lane) &&
         KNOWN_LANE_KINDS.has(lane.kind)
       ) {
         endFrame = Math.max(endFrame, getEndFrame(lastClip));

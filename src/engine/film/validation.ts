@@ -55,7 +55,8 @@ const findLaneViolation = memoizeByIdentity((lane: Lane): string | null => {
 
 /** Returns the first limit or invariant that `project` breaks, worded for the user, or null. */
 export function findViolation(project: Project): string | null {
-  if (countClips(project) > LIMITS.clipCount) {
+  const unknownClipCount = project.unknownRecords?.clips?.length ?? 0;
+  if (countClips(project) + unknownClipCount > LIMITS.clipCount) {
     return TOO_MANY_CLIPS;
   }
   if (getFilmDurationMs(project) > LIMITS.filmDurationMs) {

@@ -1,5 +1,6 @@
-import type {Clip, Project} from './model';
+import type {Clip, HasUnknownFields, Project} from './model';
 import {toStoredClip, toStoredFields, toStoredKeyframe} from './records';
+import {RECORD_LIST_NAMES, type RecordListName} from './schema';
 import {framesToStoredMs, getFilmFrameCount} from './time';
 import {getStoredFrameFields} from './unknownAspect';
 
@@ -35,35 +36,44 @@ function serializeClip(
   return serialized;
 }
 
-function serializeWithoutClips(project: Project): string {
-  const {fps} = project;
-  return JSON.stringify(
-    toStoredFields({
-      ...project,
-      ...getStoredFrameFields(project),
-      unknownAspect: undefined,
-      durationMs: framesToStoredMs(getFilmFrameCount(project), fps),
-      assets: project.assets.map(toStoredFields),
-      masks: project.masks.map(toStoredFields),
-      lanes: project.lanes.map((lane, order) =>
-        toStoredFields({
-          ...lane,
-          order,
-          clips: undefined,
-          transitions: undefined,
+function serializeRecord<Fields extends HasUnknownFields>(
+  fields: Fields,
+): string {
+  return JSON.stringify(toStoredFields(fields));
+}
+
+/** The JSON of each record, by list. An entry may hold several records, or none. */
+function serializeRecordLists(
+  project: Project,
+): Record<RecordListName, string[]> {
+  const {id: projectId, fps, lanes} = project;
+  const clips = lanes.flatMap(lane =>
+    lane.clips.map(clip => serializeClip(clip, lane.id, fps)),
+  );
+  return {
+    assets: project.assets.map(asset => serializeRecord({...asset, projectId})),
+    lanes: lanes.map((lane, order) =>
+      serializeRecord({
+        ...lane,
+        projectId,
+        order,
+        clips: undefined,
+        transitions: undefined,
+      }),
+    ),
+    clips: clips.map(clip => clip.clipJson),
+    keyframes: clips.map(clip => clip.keyframesJson),
+    masks: project.masks.map(serializeRecord),
+    transitions: lanes.flatMap(lane =>
+      lane.transitions.map(({frameCount, ...fields}) =>
+        serializeRecord({
+          ...fields,
+          laneId: lane.id,
+          durationMs: framesToStoredMs(frameCount, fps),
         }),
       ),
-      transitions: project.lanes.flatMap(lane =>
-        lane.transitions.map(({frameCount, ...fields}) =>
-          toStoredFields({
-            ...fields,
-            laneId: lane.id,
-            durationMs: framesToStoredMs(frameCount, fps),
-          }),
-        ),
-      ),
-    }),
-  );
+    ),
+  };
 }
 
 /** Serializes clip by clip, so that a later `writeDocument` has little left to do. */
@@ -79,14 +89,23 @@ export function* precomputeDocument(
 
 /** Returns the text of the film's project.json. */
 export function writeDocument(project: Project): string {
-  const clips = project.lanes.flatMap(lane =>
-    lane.clips.map(clip => serializeClip(clip, lane.id, project.fps)),
-  );
-  const clipsJson = clips.map(clip => clip.clipJson).join(',');
-  const keyframesJson = clips
-    .map(clip => clip.keyframesJson)
-    .filter(Boolean)
-    .join(',');
-  const unclosedObject = serializeWithoutClips(project).slice(0, -1);
-  return `${unclosedObject},"clips":[${clipsJson}],"keyframes":[${keyframesJson}]}`;
+  const projectJson = serializeRecord({
+    ...project,
+    ...getStoredFrameFields(project),
+    durationMs: framesToStoredMs(getFilmFrameCount(project), project.fps),
+    unknownAspect: undefined,
+    unknownRecords: undefined,
+    assets: undefined,
+    lanes: undefined,
+    masks: undefined,
+  });
+  const knownRecords = serializeRecordLists(project);
+  const lists = RECORD_LIST_NAMES.map(listName => {
+    const unknownRecords = project.unknownRecords?.[listName] ?? [];
+    const records = knownRecords[listName]
+      .filter(Boolean)
+      .concat(unknownRecords.map(record => JSON.stringify(record)));
+    return `"${listName}":[${records.join(',')}]`;
+  });
+  return `${projectJson.slice(0, -1)},${lists.join(',')}}`;
 }
