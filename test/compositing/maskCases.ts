@@ -107,6 +107,20 @@ export const maskCases = {
     assertNear(findBrightPixels(await renderImage(project, 2000)).left, 86, 0);
   },
 
+  async 'the source of an overridden lane mask stays hidden'({renderImage}) {
+    const project = buildProject(
+      [
+        buildLane([buildShape('a', {}, {clipMaskId: 'mask-narrow'})], {
+          laneMaskId: 'mask-wide',
+        }),
+        buildShape('wide', {width: 1000}),
+        buildShape('narrow', {width: 200}),
+      ],
+      {masks: [buildMask('wide'), buildMask('narrow')]},
+    );
+    assertNear(findBrightPixels(await renderImage(project, 0)).left, 86, 0);
+  },
+
   async 'chained masks intersect'({renderImage}) {
     const layers = [
       buildShape('a', {}, {clipMaskId: 'mask-row'}),

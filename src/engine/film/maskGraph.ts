@@ -47,15 +47,24 @@ export const getMaskGraph = memoizeByIdentity((project: Project): MaskGraph => {
   }
   const sourceKeysByMaskId = new Map<string, string>();
   const edges = new Map<string, Set<string>>();
+
+  function registerSource(mask: Mask | undefined): string | undefined {
+    const sourceKey =
+      mask &&
+      (sourceKeysByMaskId.get(mask.id) ??
+        findGroupKey(project, mask.sourceClipId));
+    if (mask && sourceKey !== undefined) {
+      sourceKeysByMaskId.set(mask.id, sourceKey);
+    }
+    return sourceKey;
+  }
+
   for (const lane of project.lanes) {
+    // Its source stays hidden even where every clip overrides the lane's mask.
+    registerSource(findById(project.masks, lane.laneMaskId));
     for (const clip of listMaskedClips(lane)) {
-      const mask = findEffectiveMask(project, lane, clip);
-      const sourceKey =
-        mask &&
-        (sourceKeysByMaskId.get(mask.id) ??
-          findGroupKey(project, mask.sourceClipId));
-      if (mask && sourceKey !== undefined) {
-        sourceKeysByMaskId.set(mask.id, sourceKey);
+      const sourceKey = registerSource(findEffectiveMask(project, lane, clip));
+      if (sourceKey !== undefined) {
         edges.set(
           getGroupKey(clip),
           (edges.get(getGroupKey(clip)) ?? new Set<string>()).add(sourceKey),
