@@ -1,5 +1,5 @@
 import type {Project} from '@/engine/film/model';
-import {listLayers, mapItemLayers} from '@/engine/render/plannedItems';
+import {mapItemLayers} from '@/engine/render/plannedItems';
 import type {PlannedItem, PlannedLayer} from '@/engine/render/types';
 import {lerp} from '@/utils/math';
 import {resolveCameraProps} from './cameraProps';
@@ -53,7 +53,7 @@ export function createCameraScene(
       camera.clip,
       camera.clipFrame,
       view,
-      listLayers(items),
+      items,
     ),
   };
 }

@@ -2,7 +2,9 @@ import {evaluateProperty} from '@/engine/film/animation';
 import {findGroupKey, getGroupKey} from '@/engine/film/clipGroups';
 import type {Clip, Project} from '@/engine/film/model';
 import {NEAR_PLANE_W} from '@/engine/geometry/projectBounds';
-import type {PlannedLayer} from '@/engine/render/types';
+import {listLayers} from '@/engine/render/plannedItems';
+import type {PlannedItem, PlannedLayer} from '@/engine/render/types';
+import {lerp} from '@/utils/math';
 import {SUBJECT_KINDS, resolveCameraProps} from './cameraProps';
 import {getLayerDistance, type CameraView} from './cameraView';
 
@@ -12,44 +14,70 @@ function getOffsetFromCenter({matrix}: PlannedLayer): number {
   return Math.hypot(matrix[2], matrix[5]) / matrix[8];
 }
 
-/** The stored focus clip while it is active, or else the layer nearest the frame's centre. The top lane wins ties. */
-function findFocusLayer(
-  project: Project,
-  focusClipId: string | null,
-  layers: readonly PlannedLayer[],
-): PlannedLayer | undefined {
-  const candidates = layers.filter(
-    layer =>
-      layer.projection &&
-      layer.matrix[8] > NEAR_PLANE_W &&
-      SUBJECT_KINDS.includes(layer.clip.kind),
-  );
-  const focusKey = findGroupKey(project, focusClipId);
-  const minOffset = Math.min(...candidates.map(getOffsetFromCenter));
+function isFocusable({projection, matrix, clip}: PlannedLayer): boolean {
   return (
-    candidates.find(layer => getGroupKey(layer.clip) === focusKey) ??
-    candidates
-      .reverse()
-      .find(layer => getOffsetFromCenter(layer) <= minOffset + TIE_TOLERANCE_PX)
+    projection !== null &&
+    matrix[8] > NEAR_PLANE_W &&
+    SUBJECT_KINDS.includes(clip.kind)
   );
 }
 
-/** The distance in focus, in project pixels. `layers` are projected and in lane order. */
+/** The top lane wins ties. */
+function findCenteredLayer(
+  layers: readonly PlannedLayer[],
+): PlannedLayer | undefined {
+  const minOffset = Math.min(...layers.map(getOffsetFromCenter));
+  return [...layers]
+    .reverse()
+    .find(layer => getOffsetFromCenter(layer) <= minOffset + TIE_TOLERANCE_PX);
+}
+
+/** The distance of the stored focus clip while it is active, or else of the item nearest the frame's centre. */
+function findFollowedDistance(
+  focusKey: string | undefined,
+  view: CameraView,
+  items: readonly PlannedItem[],
+): number | undefined {
+  const layers = listLayers(items).filter(isFocusable);
+  const storedLayer = layers.find(
+    layer => getGroupKey(layer.clip) === focusKey,
+  );
+  const layer = storedLayer ?? findCenteredLayer(layers);
+  const item = items.find(
+    candidate =>
+      candidate.type === 'transition' && candidate.from.lane === layer?.lane,
+  );
+  if (
+    !storedLayer &&
+    item?.type === 'transition' &&
+    isFocusable(item.from) &&
+    isFocusable(item.to)
+  ) {
+    return lerp(
+      getLayerDistance(item.from, view),
+      getLayerDistance(item.to, view),
+      item.progress,
+    );
+  }
+  return layer && getLayerDistance(layer, view);
+}
+
+/** The distance in focus, in project pixels. `items` are projected and in lane order. */
 export function getFocusDistance(
   project: Project,
   camera: Clip,
   clipFrame: number,
   view: CameraView,
-  layers: readonly PlannedLayer[],
+  items: readonly PlannedItem[],
 ): number {
   const {focusFollow, focusClipId} = resolveCameraProps(camera.payload);
-  const focusLayer =
-    focusFollow && findFocusLayer(project, focusClipId, layers);
-  if (focusLayer) {
-    return getLayerDistance(focusLayer, view);
+  const originDistance = view.matrix[15] * view.restDistance;
+  if (focusFollow) {
+    return (
+      findFollowedDistance(findGroupKey(project, focusClipId), view, items) ??
+      originDistance
+    );
   }
   const manualDistance = evaluateProperty(camera, 'focusDistance', clipFrame);
-  return manualDistance > 0 && !focusFollow
-    ? manualDistance
-    : view.matrix[15] * view.restDistance;
+  return manualDistance > 0 ? manualDistance : originDistance;
 }
