@@ -1,5 +1,6 @@
 import type {Project} from '@/engine/film/model';
 import {createCopyName} from '@/engine/film/projectName';
+import {createOpenError} from '@/engine/film/readDocument';
 import {createId} from '@/utils/createId';
 import type {GarbageCollector} from './GarbageCollector';
 import {AttachmentStore} from './packages/AttachmentStore';
@@ -8,7 +9,6 @@ import {removeTemporaryPath} from './paths';
 import type {FilesPort, TaskOptions} from './ports/storage';
 import type {PickedFile} from './ports/system';
 import type {ProjectStore} from './ProjectStore';
-import {createOpenError} from '@/engine/film/readDocument';
 
 /** Actions on whole films. Each writes or removes the film's own file as its one deciding step. */
 export class LibraryService {

@@ -69,6 +69,37 @@ test('a package zipped again on a desktop opens', async () => {
   expect(project.name).toBe(sample.name);
 });
 
+async function openQuadAsset(assetFields, entryPath = 'a.png', prefix = '') {
+  const assets = [{id: 'a', type: 'image', localPath: 'a.png', ...assetFields}];
+  const project = await openEntries({
+    [`${prefix}project.json`]: JSON.stringify({...sample, assets}),
+    [prefix + entryPath]: readFileSync(getFixturePath('quad.png')),
+  });
+  return project.assets[0];
+}
+
+test.each([
+  ['its record starts with ./', {localPath: './a.png'}, 'a.png', ''],
+  ['its directory starts with ./', {}, 'a.png', './Film/'],
+  ['macOS decomposed its name', {localPath: '\u00E9.png'}, 'e\u0301.png', ''],
+  ['its hash is not a SHA-256', {hash: 'crc:1c291ca3'}, 'a.png', ''],
+])(
+  'media is found when %s',
+  async (_description, assetFields, entryPath, prefix) => {
+    const {hash} = await openQuadAsset(assetFields, entryPath, prefix);
+    expect(readFileSync(await app.mediaStore.findPath(hash))).toEqual(
+      readFileSync(getFixturePath('quad.png')),
+    );
+  },
+);
+
+test("a picture's own size replaces a wrong one in its record", async () => {
+  expect(await openQuadAsset({width: 360, height: 640})).toMatchObject({
+    width: 640,
+    height: 360,
+  });
+});
+
 test('unknown files are written back', async () => {
   const project = await openEntries({
     'project.json': SAMPLE_TEXT,

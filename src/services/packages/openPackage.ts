@@ -14,6 +14,7 @@ import {
   checkDocumentSize,
   inspectPackageEntries,
   isSafeRelativePath,
+  toCanonicalPath,
   type PackageDependencies,
 } from './packageEntries';
 import {verifyAsset} from './verifyAsset';
@@ -30,14 +31,11 @@ function reportAsDamage(cause: string): (error: unknown) => never {
 }
 
 function checkAssetPaths({assets}: Project): void {
-  const unsafeAsset = assets.find(
-    ({localPath}) =>
-      !isSafeRelativePath(localPath) || localPath === DOCUMENT_NAME,
-  );
-  if (unsafeAsset) {
-    throw createOpenError(
-      `It names media at an unsafe path: ${unsafeAsset.localPath}`,
-    );
+  const unsafePath = assets
+    .map(asset => toCanonicalPath(asset.localPath))
+    .find(path => !isSafeRelativePath(path) || path === DOCUMENT_NAME);
+  if (unsafePath !== undefined) {
+    throw createOpenError(`It names media at an unsafe path: ${unsafePath}`);
   }
 }
 
@@ -64,12 +62,16 @@ async function storeUnpackedFilm(
   root: string,
   filePaths: string[],
 ): Promise<void> {
-  const mediaPaths = new Set(project.assets.map(asset => asset.localPath));
-  for (const relativePath of filePaths.filter(path => mediaPaths.has(path))) {
+  const mediaPaths = new Set(
+    project.assets.map(asset => toCanonicalPath(asset.localPath)),
+  );
+  const isMediaPath = (path: string): boolean =>
+    mediaPaths.has(toCanonicalPath(path));
+  for (const relativePath of filePaths.filter(isMediaPath)) {
     await mediaStore.addFile(root + relativePath);
   }
   const attachments = filePaths
-    .filter(path => !mediaPaths.has(path))
+    .filter(path => !isMediaPath(path))
     .map(relativePath => ({relativePath, path: root + relativePath}));
   await new AttachmentStore(ports.files).addAttachments(
     project.id,
@@ -121,13 +123,18 @@ export async function openPackage(
         createStageOptions(options, 0, EXTRACT_PROGRESS_END),
       );
     }
+    const filePathsByCanonicalPath = new Map(
+      filePaths.map(path => [toCanonicalPath(path), path]),
+    );
     const assets = await mapInSequence(
       parsed.assets,
       createStageOptions(options, EXTRACT_PROGRESS_END, 1),
-      async asset =>
-        filePaths.includes(asset.localPath)
-          ? verifyAsset(ports, asset, root + asset.localPath)
-          : asset,
+      async asset => {
+        const path = filePathsByCanonicalPath.get(
+          toCanonicalPath(asset.localPath),
+        );
+        return path ? verifyAsset(ports, asset, root + path) : asset;
+      },
     );
     const project = {
       ...parsed,

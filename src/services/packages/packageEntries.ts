@@ -21,6 +21,11 @@ export interface PackageLayout {
   unpackedBytes: number;
 }
 
+/** Equal for spellings of one path. Archivers add a leading `./`, and macOS decomposes accents. */
+export function toCanonicalPath(path: string): string {
+  return path.replace(/^\.\//, '').normalize('NFC');
+}
+
 /** Whether `path` stays inside the directory that it is appended to. */
 export function isSafeRelativePath(path: string): boolean {
   return (
@@ -49,7 +54,7 @@ export function inspectPackageEntries(
     throw createOpenError('The package holds more than 5,000 files.');
   }
   const unsafeEntry = allEntries.find(
-    entry => !isSafeRelativePath(entry.path.replace(/^\.\//, '')),
+    entry => !isSafeRelativePath(toCanonicalPath(entry.path)),
   );
   if (unsafeEntry) {
     throw createOpenError(
@@ -57,11 +62,13 @@ export function inspectPackageEntries(
     );
   }
   const entries = allEntries.filter(entry => !isDesktopMetadata(entry));
-  const documentEntry =
-    entries.find(entry => entry.path === DOCUMENT_NAME) ??
+  const findDocumentAtDepth = (depth: number): ArchiveEntry | undefined =>
     entries.find(
-      entry => entry.path.slice(entry.path.indexOf('/') + 1) === DOCUMENT_NAME,
+      ({path}) =>
+        toCanonicalPath(path).split('/').slice(depth).join('/') ===
+        DOCUMENT_NAME,
     );
+  const documentEntry = findDocumentAtDepth(0) ?? findDocumentAtDepth(1);
   if (!documentEntry) {
     throw createOpenError('The package has no project.json.');
   }

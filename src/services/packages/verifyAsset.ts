@@ -5,7 +5,9 @@ import {IMAGE_TOO_LARGE} from '@/engine/film/validation';
 import {hasErrorCode} from '@/services/ports/PortError';
 import type {PackageDependencies} from './packageEntries';
 
-/** Checks the unpacked file at `path` against its record, and fills the fields that the record leaves out. */
+const SHA_256_PATTERN = /^[0-9a-f]{64}$/i;
+
+/** Checks the unpacked file at `path` against its record, and completes the record from the file. */
 export async function verifyAsset(
   {files, decoder}: PackageDependencies['ports'],
   asset: Asset,
@@ -21,7 +23,7 @@ export async function verifyAsset(
     throw createOpenError(IMAGE_TOO_LARGE);
   }
   const hash = await files.hashFile(path);
-  if (asset.hash !== '' && asset.hash.toLowerCase() !== hash) {
+  if (SHA_256_PATTERN.test(asset.hash) && asset.hash.toLowerCase() !== hash) {
     throw createOpenError(
       `${asset.localPath} is damaged: it does not match its hash.`,
     );
@@ -29,8 +31,9 @@ export async function verifyAsset(
   return {
     ...asset,
     hash,
-    width: asset.width || (info?.width ?? 0),
-    height: asset.height || (info?.height ?? 0),
+    // Another program may have recorded the size before rotation.
+    width: info?.width || asset.width,
+    height: info?.height || asset.height,
     durationMs:
       asset.durationMs ??
       (info?.durationUs ? Math.round(info.durationUs / 1000) : null),

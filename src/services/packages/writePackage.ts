@@ -11,7 +11,11 @@ import type {TaskOptions} from '@/services/ports/storage';
 import {requireFreeSpace} from '@/services/requireFreeSpace';
 import {createStageOptions, mapInSequence} from '@/services/taskStage';
 import {AttachmentStore} from './AttachmentStore';
-import {DOCUMENT_NAME, type PackageDependencies} from './packageEntries';
+import {
+  DOCUMENT_NAME,
+  toCanonicalPath,
+  type PackageDependencies,
+} from './packageEntries';
 
 const PACKAGE_EXTENSION = '.kinoply';
 const COPY_PROGRESS_END = 0.3;
@@ -30,7 +34,7 @@ async function listPackagedFiles(
   for (const asset of project.assets) {
     const path = await mediaStore.findPath(asset.hash);
     if (path !== null) {
-      sourcePaths.set(asset.localPath, path);
+      sourcePaths.set(toCanonicalPath(asset.localPath), path);
     }
   }
   return [...sourcePaths];
