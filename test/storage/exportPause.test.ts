@@ -1,5 +1,5 @@
 import {beforeEach, expect, jest, test} from '@jest/globals';
-import {writeFileSync} from 'node:fs';
+import {statSync, writeFileSync} from 'node:fs';
 import {createStore} from 'zustand';
 import {PortError} from '@/services/ports/PortError';
 import {readEncodedColors} from '../fakes/FakeEncoder';
@@ -67,6 +67,32 @@ test('a part whose writer dies in the background is encoded again', async () => 
     abort: async () => undefined,
   });
   expect((await exportWithPause()).frameIndexes).toEqual(FRAME_INDEXES);
+});
+
+test('a sound whose decoder dies in the background is decoded again', async () => {
+  const asset = await app.importFile('quad.png');
+  app.ports.audio = {
+    extractPcm: jest
+      .fn(async (_mediaPath, pcmPath) =>
+        writeFileSync(pcmPath, Buffer.alloc(4000)),
+      )
+      .mockImplementationOnce(async () => {
+        activity.setState(false);
+        setTimeout(() => activity.setState(true), 20);
+        throw new PortError('failed', 'the reader was interrupted');
+      }),
+  };
+  let mixByteCount;
+  app.ports.encoder.assembleParts = async (_partPaths, pcmPath) => {
+    mixByteCount = statSync(pcmPath).size;
+  };
+  const project = buildProject(
+    [buildClip('a', {kind: 'sound', assetId: asset.id, frameCount: 3})],
+    {assets: [{...asset, type: 'sound'}]},
+  );
+  await app.exporter.start(project, OPTIONS, () => undefined).result;
+  // 0.1 s of 16-bit stereo at 48 kHz.
+  expect(mixByteCount).toBe(4800 * 4);
 });
 
 test('an encoder that refuses its claimed format falls back to the next', async () => {

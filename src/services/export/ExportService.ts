@@ -135,11 +135,12 @@ export class ExportService implements Exporter {
     onEvent({type: 'started', format});
 
     const frameCount = getExportFrameCount(project, format.fps);
-    const mixPath = `${workDirectory}/mix.pcm`;
     // Sound is mixed while the picture encodes.
-    const pendingPcmPath = this.sound
-      .writeMix(project, framesToMs(frameCount, format.fps), mixPath, signal)
-      .then(hasSound => (hasSound ? mixPath : null));
+    const pendingPcmPath = this.mixSound(
+      run,
+      framesToMs(frameCount, format.fps),
+      workDirectory,
+    );
     pendingPcmPath.catch(run.abortWithError);
     try {
       let isJoined = false;
@@ -162,6 +163,26 @@ export class ExportService implements Exporter {
     throwIfCancelled(signal);
     await removeTemporaryPath(files, workDirectory);
     return {path, format, frameCount};
+  }
+
+  /** Returns the path of the mix, or null for a film with no sound. */
+  private mixSound(
+    {project, signal}: ExportRun,
+    durationMs: number,
+    directory: string,
+  ): Promise<string | null> {
+    const {files, appState} = this.ports;
+    const pcmPath = `${directory}/mix.pcm`;
+    return runInForeground(appState, signal, async () => {
+      await files.removePath(pcmPath);
+      const hasSound = await this.sound.writeMix(
+        project,
+        durationMs,
+        pcmPath,
+        signal,
+      );
+      return hasSound ? pcmPath : null;
+    });
   }
 
   /** Returns the paths of the parts. */

@@ -23,11 +23,11 @@ function waitUntilActive(
 }
 
 /** Starts `task` while the app is active, and repeats it when the background or an interruption made it fail. */
-export async function runInForeground(
+export async function runInForeground<Result>(
   appState: AppStatePort,
   signal: AbortSignal,
-  task: () => Promise<void>,
-): Promise<void> {
+  task: () => Promise<Result>,
+): Promise<Result> {
   let retryCount = 0;
   for (;;) {
     await waitUntilActive(appState, signal);
