@@ -2,12 +2,13 @@ import {TaskQueue} from '@/utils/TaskQueue';
 import type {MediaStore} from './MediaStore';
 import {
   getAttachmentRoot,
+  getPcmFileName,
   getSoundCacheRoot,
   getStagingRoot,
   getThumbnailRoot,
 } from './paths';
 import type {FilesPort} from './ports/storage';
-import type {ProjectStore} from './ProjectStore';
+import type {ProjectStore, ProjectSummary} from './ProjectStore';
 
 /** Deletes the files that no film needs. A failed run is ignored: the next one finds the same files. */
 export class GarbageCollector {
@@ -88,11 +89,29 @@ export class GarbageCollector {
         await this.mediaStore.deleteMedia(hash);
       }
     }
+    await this.trimSoundCache(summaries, isRunValid);
+  }
+
+  /** Removes the PCM of deleted media, and PCM stretched to a speed that no clip has. */
+  private async trimSoundCache(
+    summaries: readonly ProjectSummary[],
+    isRunValid: () => boolean,
+  ): Promise<void> {
+    const root = getSoundCacheRoot(this.files);
     const storedHashes = new Set(await this.mediaStore.listHashes());
     await this.removeEntries(
-      getSoundCacheRoot(files),
+      root,
       name => isRunValid() && !storedHashes.has(name),
     );
+    const usedSpeeds = [1, ...summaries.flatMap(summary => summary.clipSpeeds)];
+    const usedNames = new Set(usedSpeeds.map(getPcmFileName));
+    for (const hash of await this.files.listDirectory(root)) {
+      await this.removeEntries(
+        `${root}/${hash}`,
+        // Any other file is still being written.
+        name => isRunValid() && name.endsWith('.pcm') && !usedNames.has(name),
+      );
+    }
   }
 
   private async removeEntries(

@@ -6,6 +6,7 @@ import {writeDocument} from '@/engine/film/writeDocument';
 import {TaskQueue} from '@/utils/TaskQueue';
 import {removeTemporaryPath} from './paths';
 import type {FilesPort, KeyValuePort} from './ports/storage';
+import {getSummaryKey, getUndoCursorKey} from './projectKeys';
 
 export interface ProjectSummary extends Pick<
   Project,
@@ -13,6 +14,8 @@ export interface ProjectSummary extends Pick<
 > {
   durationMs: number;
   assetHashes: string[];
+  /** Each speed at which a clip plays, once. */
+  clipSpeeds: number[];
 }
 
 export interface ProjectList {
@@ -37,6 +40,11 @@ export function summarizeProject(project: Project): ProjectSummary {
     updatedAt: parseISO(updatedAt).toISOString(),
     durationMs: getFilmDurationMs(project),
     assetHashes: project.assets.map(asset => asset.hash),
+    clipSpeeds: [
+      ...new Set(
+        project.lanes.flatMap(lane => lane.clips.map(clip => clip.speed)),
+      ),
+    ],
   };
 }
 
@@ -46,10 +54,6 @@ export function isStorableProjectId(projectId: string): boolean {
 }
 
 const EXTENSION = '.json';
-
-function getSummaryKey(projectId: string): string {
-  return `projectSummary:${projectId}`;
-}
 
 /** One JSON file per film. Summaries are cached on the key-value port, so listing reads no film. */
 export class FileProjectStore implements ProjectStore {
@@ -114,6 +118,7 @@ export class FileProjectStore implements ProjectStore {
   deleteProject(projectId: string): Promise<void> {
     return this.queue.runTask(async () => {
       this.keyValue.removeKey(getSummaryKey(projectId));
+      this.keyValue.removeKey(getUndoCursorKey(projectId));
       await this.files.removePath(this.getPath(projectId));
     });
   }

@@ -1,6 +1,7 @@
 import {appendHistoryState} from '@/engine/edits/history';
 import type {Project} from '@/engine/film/model';
 import type {KeyValuePort} from './ports/storage';
+import {getUndoCursorKey} from './projectKeys';
 
 /** The states of one editing session. The cursor into them lives on the key-value port. */
 export class UndoHistory {
@@ -12,7 +13,7 @@ export class UndoHistory {
     initialProject: Project,
   ) {
     this.states = [initialProject];
-    this.cursorKey = `undoCursor:${initialProject.id}`;
+    this.cursorKey = getUndoCursorKey(initialProject.id);
     this.setCursor(0);
   }
 

@@ -47,6 +47,11 @@ export function getSoundCacheRoot(files: FilesPort): string {
   return `${files.cacheDirectory}/sound`;
 }
 
+/** The name of a sound's PCM at `speed`, in its directory of the sound cache. */
+export function getPcmFileName(speed: number): string {
+  return `${speed}.pcm`;
+}
+
 /** Creates an empty directory for temporary files. The next launch removes it. */
 export async function createStagingDirectory(
   files: FilesPort,

@@ -1,5 +1,11 @@
 import {beforeEach, expect, test} from '@jest/globals';
-import {renameSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import {dropUnusedAssets} from '@/engine/film/assetUsage';
 import {
   createCopyName,
@@ -53,6 +59,27 @@ test('unused media stays until the last hold is released', async () => {
   expect(await listHashesAfterCollection()).toEqual([asset.hash]);
   await releaseHold();
   expect(await app.mediaStore.listHashes()).toEqual([]);
+});
+
+test('deleting a film deletes its undo cursor', async () => {
+  app.ports.keyValue.setString('undoCursor:film', '2');
+  await app.library.deleteProject('film');
+  expect(app.ports.keyValue.getString('undoCursor:film')).toBeUndefined();
+});
+
+test('sound stretched to a speed that no clip has is collected', async () => {
+  const directory = `${app.rootDirectory}/cache/sound/${asset.hash}`;
+  mkdirSync(directory, {recursive: true});
+  for (const speed of [0.5, 1, 2]) {
+    writeFileSync(`${directory}/${speed}.pcm`, '');
+  }
+  await app.projectStore.saveProject(
+    buildProject([buildClip('a', {assetId: asset.id, speed: 2})], {
+      assets: [asset],
+    }),
+  );
+  await app.garbageCollector.collectGarbage();
+  expect(readdirSync(directory)).toEqual(['1.pcm', '2.pcm']);
 });
 
 test('the media of an unreadable film is never collected', async () => {

@@ -4,6 +4,7 @@ import {BYTES_PER_PCM_FRAME} from '@/engine/sound/pcmFormat';
 import type {MediaStore} from '@/services/MediaStore';
 import {
   getParentDirectory,
+  getPcmFileName,
   getSoundCacheRoot,
   removeTemporaryPath,
 } from '@/services/paths';
@@ -55,7 +56,7 @@ export class PcmCache {
   }
 
   private getPcmPath(asset: Asset, speed: number): string {
-    return `${getSoundCacheRoot(this.ports.files)}/${asset.hash}/${speed}.pcm`;
+    return `${getSoundCacheRoot(this.ports.files)}/${asset.hash}/${getPcmFileName(speed)}`;
   }
 
   private async createSource(
