@@ -167,3 +167,13 @@ test('an overrunning reveal is offered the stagger that leaves a second of hold'
   expect(await findOffer('a'.repeat(21))).toBe((4000 - 1000 - 160) / 20);
   expect(await findOffer('short')).toBeNull();
 });
+
+test('a line does not wrap at a no-break space', async () => {
+  const {scene} = await prepareTitle(
+    app,
+    buildTitleFilm({text: 'HH HH\u00A0HHHH', sizePt: 180}),
+  );
+  expect(scene.store.layout.lines.map(line => line.letters.length)).toEqual([
+    2, 6,
+  ]);
+});

@@ -5,7 +5,7 @@ import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {isBlank, splitLetters} from './graphemes';
 import {findTextPreset, getTextLook, type TextLook} from './presets';
 
-export const DEFAULT_TEXT_PROPS: TextProps = {
+const DEFAULT_TEXT_PROPS: TextProps = {
   text: '',
   fontFamily: DEFAULT_FONT_FAMILY,
   sizePt: 120,

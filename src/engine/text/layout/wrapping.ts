@@ -9,6 +9,7 @@ import {shapeLine, type LineStyle} from './shapeLine';
 
 const CLOSING_PUNCTUATION_PATTERN =
   /[.,!?)\u3001\u3002\u300D\u300F\u30FC\uFF01\uFF09\uFF0C\uFF1F]/;
+const NO_BREAK_SPACE_PATTERN = /[\u00A0\u2007\u202F]/;
 /** A longer word may break at any letter, as Thai and web addresses need. */
 const MAX_UNBROKEN_LETTER_COUNT = 24;
 const MAX_BALANCED_LINE_COUNT = 6;
@@ -22,6 +23,9 @@ export interface Token {
 }
 
 function canBreakBetween(previous: string, next: string): boolean {
+  if (NO_BREAK_SPACE_PATTERN.test(previous + next)) {
+    return previous === ' ' || next === ' ';
+  }
   if (isBlank(previous) || isBlank(next)) {
     return true;
   }

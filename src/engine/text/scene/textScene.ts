@@ -19,6 +19,17 @@ import {createShapeGroups, type ShapeGroup} from './shapes';
 import {measurePhases, type TextTiming} from './timing';
 
 const SELECTION_MARGIN_EM = 0.1;
+/** The props on which shaping and wrapping depend. */
+const LAYOUT_PROP_NAMES = [
+  'presetId',
+  'fontFamily',
+  'sizePt',
+  'align',
+  'uppercase',
+  'trackingEm',
+  'lineHeightEm',
+  'text',
+] as const;
 
 /** Everything about a text that does not depend on the time. */
 export interface TextScene {
@@ -122,31 +133,14 @@ function createEntry(
   const missingFamilies = fonts
     .listRequiredFamilies(props)
     .filter(family => !fonts.hasFamily(family));
-  const {
-    presetId,
-    fontFamily,
-    sizePt,
-    align,
-    uppercase,
-    trackingEm,
-    lineHeightEm,
-    text,
-  } = props;
   const entry = {
     resources,
     frameSize,
-    layoutKey: JSON.stringify({
+    layoutKey: JSON.stringify([
       frameSize,
       missingFamilies,
-      presetId,
-      fontFamily,
-      sizePt,
-      align,
-      uppercase,
-      trackingEm,
-      lineHeightEm,
-      text,
-    }),
+      LAYOUT_PROP_NAMES.map(name => props[name]),
+    ]),
     createStore: () =>
       new GlyphStore(layOutText(props, frameSize, fonts), resources),
   };
