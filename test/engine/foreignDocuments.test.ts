@@ -4,6 +4,8 @@ import {dropUnusedAssets} from '@/engine/film/assetUsage';
 import {readDocument} from '@/engine/film/readDocument';
 import {getFilmDurationMs} from '@/engine/film/time';
 import {writeDocument} from '@/engine/film/writeDocument';
+import {planFrame} from '@/engine/render/planFrame';
+import {getExportFrameCount} from '@/services/export/exportFormat';
 import sample from '../fixtures/project.json';
 
 const [sampleClip] = sample.clips;
@@ -64,6 +66,25 @@ test('the lanes of a copy name the copy as their project', () => {
   });
   const stored = JSON.parse(writeDocument({...original, id: 'copy'}));
   expect(stored.lanes[0].projectId).toBe('copy');
+});
+
+test('no frame is empty at a cut between frames', () => {
+  // 634 and 884 ms mean 38 and 53 frames, but their sum is past frame 91.
+  const project = readSample({
+    fps: 60,
+    clips: [
+      {...sampleClip, startMs: 634, durationMs: 884},
+      {...sampleClip, id: 'd', startMs: 1518},
+    ],
+  });
+  expect(planFrame(project, 91_000 / 60).items).toHaveLength(1);
+});
+
+test('an export has no frame after a last clip that ends between frames', () => {
+  const project = readSample({
+    clips: [{...sampleClip, startMs: 0, durationMs: 1010}],
+  });
+  expect(getExportFrameCount(project, 60)).toBe(61);
 });
 
 const AUDIO_LANE = {id: 'audio', order: 1, kind: 'audio'};

@@ -9,7 +9,12 @@ import {
   normalizeDocument,
   type RawObject,
 } from './rawDocument';
-import {toModelClip, toModelFields, toModelKeyframe} from './records';
+import {
+  closeRoundingGaps,
+  toModelClip,
+  toModelFields,
+  toModelKeyframe,
+} from './records';
 import {
   PAYLOAD_SCHEMAS,
   RECORD_LIST_NAMES,
@@ -215,7 +220,7 @@ function nestRecords(stored: ProjectDocument): Project {
       }));
     return {
       ...toModelFields(laneSchema, record, ['order', 'projectId']),
-      clips,
+      clips: closeRoundingGaps(clips, fps),
       transitions,
     };
   }

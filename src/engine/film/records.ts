@@ -1,9 +1,19 @@
 import type {z} from 'zod';
 import type {Clip, HasUnknownFields, Keyframe} from './model';
 import {clipSchema, keyframeSchema} from './schema';
-import {floorToWholeMs, framesToStoredMs, storedMsToFrames} from './time';
+import {
+  TIME_EPSILON_MS,
+  floorToWholeMs,
+  framesToMs,
+  framesToStoredMs,
+  getEndFrame,
+  storedMsToFrames,
+} from './time';
 
 // Conversion of single records between the stored and the in-memory form.
+
+/** Three stored times make a cut, and each moves up to ⅔ ms to reach a frame. */
+const MAX_ROUNDING_GAP_MS = 2 + TIME_EPSILON_MS;
 
 type StoredClip = z.infer<typeof clipSchema>;
 type StoredKeyframe = z.infer<typeof keyframeSchema>;
@@ -90,6 +100,17 @@ export function toModelClip(
     payload: record.payload ?? {},
     keyframes,
   };
+}
+
+/** Extends each clip over a gap that only rounding opened, where a frame would be empty. `clips` are sorted. */
+export function closeRoundingGaps(clips: readonly Clip[], fps: number): Clip[] {
+  return clips.map((clip, index) => {
+    const nextStartFrame = clips[index + 1]?.startFrame ?? Infinity;
+    const gapMs = framesToMs(nextStartFrame - getEndFrame(clip), fps);
+    return gapMs > TIME_EPSILON_MS && gapMs <= MAX_ROUNDING_GAP_MS
+      ? {...clip, frameCount: nextStartFrame - clip.startFrame}
+      : clip;
+  });
 }
 
 export function toStoredClip(clip: Clip, laneId: string, fps: number): object {

@@ -68,24 +68,20 @@ export function isFollowingFilm({clips}: Lane): boolean {
 }
 
 /** The film ends with its last clip of a known kind that does not follow the film. */
-export const getFilmFrameCount = memoizeByIdentity(
-  (project: Project): number => {
-    let endFrame = 0;
-    for (const lane of project.lanes) {
-      const lastClip = lane.clips[lane.clips.length - 1];
-      if (
-        lastClip &&
-        !isFollowingFilm(lane) &&
-        KNOWN_LANE_KINDS.has(lane.kind)
-      ) {
-        endFrame = Math.max(endFrame, getEndFrame(lastClip));
-      }
+export const getFilmEndFrame = memoizeByIdentity((project: Project): number => {
+  let endFrame = 0;
+  for (const lane of project.lanes) {
+    const lastClip = lane.clips[lane.clips.length - 1];
+    if (lastClip && !isFollowingFilm(lane) && KNOWN_LANE_KINDS.has(lane.kind)) {
+      endFrame = Math.max(endFrame, getEndFrame(lastClip));
     }
-    return endFrame > 0
-      ? Math.ceil(endFrame - FRAME_EPSILON)
-      : roundToFrame(DEFAULT_CLIP_MS, project.fps);
-  },
-);
+  }
+  return endFrame > 0 ? endFrame : roundToFrame(DEFAULT_CLIP_MS, project.fps);
+});
+
+export function getFilmFrameCount(project: Project): number {
+  return Math.ceil(getFilmEndFrame(project) - FRAME_EPSILON);
+}
 
 export function getFilmDurationMs(project: Project): number {
   return framesToMs(getFilmFrameCount(project), project.fps);

@@ -1,7 +1,7 @@
 import {MAX_FPS, type Aspect} from '@/engine/film/constants';
 import {getOutputSize} from '@/engine/film/frameSize';
 import type {Project} from '@/engine/film/model';
-import {FRAME_EPSILON, getFilmDurationMs, msToFrames} from '@/engine/film/time';
+import {FRAME_EPSILON, getFilmEndFrame} from '@/engine/film/time';
 import type {Size} from '@/engine/geometry/rect';
 import {BYTES_PER_PCM_FRAME, SAMPLE_RATE} from '@/engine/sound/pcmFormat';
 import type {
@@ -88,7 +88,9 @@ export async function findSupportedFormat(
 }
 
 export function getExportFrameCount(project: Project, fps: number): number {
-  return Math.ceil(msToFrames(getFilmDurationMs(project), fps) - FRAME_EPSILON);
+  return Math.ceil(
+    (getFilmEndFrame(project) * fps) / project.fps - FRAME_EPSILON,
+  );
 }
 
 export function estimateExportBytes(
