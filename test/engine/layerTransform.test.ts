@@ -7,7 +7,8 @@ import {
 } from '@/engine/edits/layerTransform';
 import {getFrameSize} from '@/engine/film/frameSize';
 import {createCenteredRect, getCorners} from '@/engine/geometry/rect';
-import {listLayers, planActiveItems} from '@/engine/render/planFrame';
+import {planActiveItems} from '@/engine/render/planFrame';
+import {listLayers} from '@/engine/render/plannedItems';
 import {buildClip, buildLane, buildProject} from '../helpers/films';
 import {createTestApp} from '../helpers/testApp';
 
