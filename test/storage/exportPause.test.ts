@@ -122,3 +122,15 @@ test('media that does not decode stops the export and is named', async () => {
     detail: expect.stringContaining('quad.png'),
   });
 });
+
+test('missing media stops the export and is named', async () => {
+  const asset = {...(await app.importFile('quad.png')), hash: 'missing'};
+  const job = app.exporter.start(
+    buildProject([buildClip('a', {assetId: asset.id})], {assets: [asset]}),
+    OPTIONS,
+    () => undefined,
+  );
+  await expect(job.result).rejects.toMatchObject({
+    detail: 'quad.png: It is missing. Replace or delete its clip.',
+  });
+});

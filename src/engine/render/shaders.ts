@@ -11,7 +11,7 @@ const PASS_THROUGH_SKSL = `
 uniform shader source;
 half4 main(float2 point) { return source.eval(point); }`;
 
-export function createImageShader(
+function createImageShader(
   image: SkImage,
   filterMode = FilterMode.Linear,
 ): SkShader {

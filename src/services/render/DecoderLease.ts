@@ -47,7 +47,7 @@ export class DecoderLease {
     return withTimeout(
       this.source
         .then(source => source.getFrameAt(request.sourceUs))
-        .catch(attributeFailureTo(request)),
+        .catch(attributeFailureTo(request.asset)),
       DECODE_TIMEOUT_MS,
       () =>
         new PortError(

@@ -57,7 +57,7 @@ export class Renderer {
   private readonly queue = new TaskQueue();
   private readonly decoders: DecoderPool;
   private readonly scrubCache: ScrubCache;
-  private readonly unusablePaths = new Set<string>();
+  private readonly unusableHashes = new Set<string>();
 
   constructor(private readonly dependencies: RendererDependencies) {
     const {decoder, resources} = dependencies;
@@ -85,7 +85,7 @@ export class Renderer {
           ) {
             throw error;
           }
-          this.unusablePaths.add(error.path);
+          this.unusableHashes.add(error.hash);
         }
       }
     });
@@ -94,7 +94,7 @@ export class Renderer {
   /** The next `render` opens them again, and retries the media that failed. */
   closeDecoders(): Promise<void> {
     return this.queue.runTask(async () => {
-      this.unusablePaths.clear();
+      this.unusableHashes.clear();
       await Promise.all([
         this.decoders.closeDecoders(),
         this.scrubCache.clear(),
@@ -132,6 +132,10 @@ export class Renderer {
         capacity,
         options.scrubbing,
       );
+      const missing = requests.find(({clipId}) => !frames.has(clipId));
+      if (missing && options.rejectsUnusableMedia) {
+        throw new UnusableMediaError(missing.asset);
+      }
       drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
       surface.flush();
     } finally {
@@ -218,7 +222,7 @@ export class Renderer {
       const path = await this.dependencies.mediaStore.findPath(
         request.asset.hash,
       );
-      if (path !== null && !this.unusablePaths.has(path)) {
+      if (path !== null && !this.unusableHashes.has(request.asset.hash)) {
         located.push({...request, path});
       }
     }

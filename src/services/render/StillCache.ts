@@ -54,7 +54,7 @@ export class StillCache {
       this.pendingDecodes.get(key) ??
       this.decoder
         .decodeImage(request.path, request.maxSide)
-        .catch(attributeFailureTo(request))
+        .catch(attributeFailureTo(request.asset))
         .then(frame =>
           this.stills.add(
             key,
