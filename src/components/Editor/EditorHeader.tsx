@@ -35,8 +35,7 @@ function FilmTitle(): ReactElement {
         </AppText>
         <AppText
           variant="caption"
-          color="muted"
-          numberOfLines={1}>{`${width}×${height} · ${fps} fps`}</AppText>
+          color="muted">{`${width}×${height} · ${fps} fps`}</AppText>
       </View>
       <IconButton
         icon="maximize"

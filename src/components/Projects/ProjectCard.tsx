@@ -8,6 +8,7 @@ import {PressableView} from '@/components/ui/PressableView';
 import {useServices} from '@/hooks/useAppContext';
 import {useAppTheme} from '@/hooks/useAppTheme';
 import {useAsyncValue} from '@/hooks/useAsyncValue';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 import type {ProjectSummary} from '@/services/ProjectStore';
 import {RADIUS, SPACING} from '@/theme/metrics';
 import {formatDuration} from '@/utils/format';
@@ -74,6 +75,7 @@ export function ProjectCard({
   onShowOptions,
 }: ProjectCardProps): ReactElement {
   const {colors} = useAppTheme();
+  const aspectRatio = useIsLandscape() ? 1 : 4 / 5;
   return (
     <View
       style={[
@@ -84,7 +86,11 @@ export function ProjectCard({
         testID="project-card"
         onPress={onOpen}
         onLongPress={onShowOptions}>
-        <View style={[styles.poster, {backgroundColor: colors.raised}]}>
+        <View
+          style={[
+            styles.poster,
+            {aspectRatio, backgroundColor: colors.raised},
+          ]}>
           {summary ? (
             <Poster {...summary} />
           ) : (
@@ -119,7 +125,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  poster: {aspectRatio: 4 / 5, alignItems: 'center', justifyContent: 'center'},
+  poster: {alignItems: 'center', justifyContent: 'center'},
   badges: {
     position: 'absolute',
     left: SPACING.sm,

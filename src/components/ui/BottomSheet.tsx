@@ -122,6 +122,7 @@ export function BottomSheet({
         </GestureDetector>
         <ScrollView
           bounces={false}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.inset, styles.content]}>
           {children}

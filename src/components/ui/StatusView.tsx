@@ -1,9 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {SPACING} from '@/theme/metrics';
 import type {ColorRole} from '@/theme/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+
+/** On a shorter screen, a large icon would push the message and its buttons out of view. */
+const MIN_LARGE_ICON_SCREEN_PT = 480;
 
 interface StatusViewProps {
   icon: IconName;
@@ -22,9 +26,12 @@ export function StatusView({
   detail,
   children,
 }: StatusViewProps): ReactElement {
+  const iconSize =
+    useSafeAreaFrame().height < MIN_LARGE_ICON_SCREEN_PT ? 32 : 64;
+
   return (
     <View style={styles.container}>
-      <Icon name={icon} size={64} color={iconColor} />
+      <Icon name={icon} size={iconSize} color={iconColor} />
       <View aria-live="polite" style={styles.texts}>
         <AppText role="heading" variant="section" style={styles.centered}>
           {title}

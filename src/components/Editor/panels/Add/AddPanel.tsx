@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'space-evenly',
+    justifyContent: 'space-evenly',
     rowGap: SPACING.sm,
     padding: SPACING.sm,
   },

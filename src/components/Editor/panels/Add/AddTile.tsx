@@ -33,7 +33,7 @@ export function AddTile({
 }
 
 const styles = StyleSheet.create({
-  tile: {minWidth: '20%', alignItems: 'center', gap: 6},
+  tile: {minWidth: '20%', alignItems: 'center', gap: 6, paddingHorizontal: 2},
   iconBox: {
     width: 56,
     height: 56,

@@ -90,6 +90,7 @@ export function MaskEditor({clip}: {clip: Clip}): ReactElement {
         <>
           <PanelInset>
             <SegmentedControl
+              sizesToLabels
               label="Mode"
               choices={MODE_CHOICES}
               selectedValue={mask.mode}

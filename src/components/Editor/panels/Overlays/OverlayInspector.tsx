@@ -129,7 +129,7 @@ export function OverlayInspector({
               Colour
             </AppText>
             <PressableView
-              aria-label="Colour"
+              aria-label={`Colour: ${color}`}
               onPress={() => onOpenView('color')}
               style={styles.colorButton}>
               <View

@@ -19,7 +19,7 @@ interface GridEntry {
 }
 
 interface PreviewGridProps<Entry> {
-  /** Give the grid a new `key` with a new list, so that it starts at the top. */
+  /** Give the grid a new `key` with a new list, so that it starts at the selected entry or the top. */
   entries: readonly Entry[];
   /** A new function restarts every preview. */
   createPreview: CreatePreview<Entry>;
@@ -42,6 +42,9 @@ export function PreviewGrid<Entry extends GridEntry>({
   const scheduler = useTileScheduler();
   const [{width}, handleLayout] = useLayoutSize();
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const [initialIndex] = useState(() =>
+    entries.findIndex(entry => entry.id === selectedId),
+  );
   const handleViewableItemsChanged = useCallback(
     ({viewableItems}: {viewableItems: ViewToken<Entry>[]}) =>
       setVisibleIndexes(viewableItems.map(token => token.index)),
@@ -66,6 +69,9 @@ export function PreviewGrid<Entry extends GridEntry>({
         <FlashList
           data={entries}
           numColumns={columnCount}
+          initialScrollIndex={
+            initialIndex >= columnCount ? initialIndex : undefined
+          }
           keyExtractor={entry => entry.id}
           drawDistance={pictureHeight}
           viewabilityConfig={VIEWABILITY_CONFIG}

@@ -27,7 +27,7 @@ export function PreviewTile({
   return (
     <PressableView
       aria-label={name}
-      aria-selected={isSelected}
+      accessibilityState={{selected: isSelected}}
       onPress={onPress}
       style={styles.tile}>
       <View
@@ -49,7 +49,7 @@ export function PreviewTile({
       <AppText
         variant="caption"
         color={isSelected ? 'text' : 'muted'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.name}>
         {name}
       </AppText>

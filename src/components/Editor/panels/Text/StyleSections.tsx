@@ -33,6 +33,7 @@ export function LayoutSection({clip}: SectionProps): ReactElement {
     <>
       <SectionRow accessory={capitalsChip}>
         <SegmentedControl
+          sizesToLabels
           label="Alignment"
           choices={ALIGNMENTS}
           selectedValue={props.align}
