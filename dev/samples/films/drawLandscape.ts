@@ -1,4 +1,4 @@
-import {lerp} from '@/utils/math';
+import {clamp, lerp} from '@/utils/math';
 import type {Landscape} from './landscapes';
 
 const WIDTH = 1080;
@@ -156,7 +156,14 @@ function drawPeaks(drawing: Drawing): void {
     ];
     const left = traceSlope(x - height, [0, roughness]);
     const right = traceSlope(x + height, [0, roughness]).reverse();
-    const spine = traceSlope(x + height * 0.3 * random(), [2.2 * roughness, 0]);
+    const spine = traceSlope(x + height * 0.3 * random(), [
+      2.2 * roughness,
+      0,
+    ]).map(([spineX, y]): Vertex => {
+      // Keeps the spine inside the outline near the summit.
+      const maxOffset = 0.4 * (y - summit[1]);
+      return [clamp(spineX, x - maxOffset, x + maxOffset), y];
+    });
     const haze = mixColors(ground[1], sky[2], 0.7);
     setVerticalGradient(drawing, summit[1], baseY - 100, [
       mixColors(...ground, 0.55),
