@@ -16,12 +16,16 @@ import {withInput} from './mediaInput';
 import {openFile, openWritable} from './opfs';
 
 const AAC_BITRATE = 192_000;
+const WRITE_CHUNK_BYTE_COUNT = 1024 * 1024;
 const PCM_BYTES_PER_SECOND = SAMPLE_RATE * BYTES_PER_PCM_FRAME;
 
 export async function createMp4Output(path: string): Promise<Output> {
   return new Output({
     format: new Mp4OutputFormat(),
-    target: new StreamTarget(await openWritable(path), {chunked: true}),
+    target: new StreamTarget(await openWritable(path), {
+      chunked: true,
+      chunkSize: WRITE_CHUNK_BYTE_COUNT,
+    }),
   });
 }
 
