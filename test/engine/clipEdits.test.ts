@@ -1,7 +1,9 @@
 import {describe, expect, test} from '@jest/globals';
 import {duplicateClip} from '@/engine/edits/duplicate';
 import {setAspect} from '@/engine/edits/filmSettings';
+import {insertText} from '@/engine/edits/insert';
 import {moveKeyframes} from '@/engine/edits/keyframes';
+import {createMaskSettings, findMask, setMask} from '@/engine/edits/masks';
 import {replaceMedia, setCrop, setFraming} from '@/engine/edits/media';
 import {closeGap, moveClip, moveClipToNewLane} from '@/engine/edits/move';
 import {deleteClip} from '@/engine/edits/remove';
@@ -328,3 +330,32 @@ test.each([0.01, 1, 32])(
     expect(findSnap([100 + 9 / zoom], [100], zoom)).toBeNull();
   },
 );
+
+test('a clip moved to a new lane keeps the mask of its lane', () => {
+  const project = setMask(
+    buildProject([buildSequence(['a', 'b']), buildClip('source')]),
+    'b',
+    'lane',
+    createMaskSettings('source'),
+  );
+  expect(
+    findMask(moveClipToNewLane(project, 'b', 90, 1), 'b', 'lane').sourceClipId,
+  ).toBe('source');
+});
+
+test('a clip that becomes a mask source loses its transition', () => {
+  const project = insertText(buildDissolve(), 'title', {}, 0);
+  const {lanes} = setMask(project, 'title', 'clip', createMaskSettings('a'));
+  expect(lanes[0]).toMatchObject({
+    transitions: [],
+    clips: [{frameCount: 90}, {frameCount: 90}],
+  });
+});
+
+test('an emptied lane stays while it holds fields of another editor', () => {
+  const unknownFields = {desktopColor: 'teal'};
+  const project = buildProject([buildLane([buildClip('a')], {unknownFields})]);
+  expect(deleteClip(project, 'a').lanes).toMatchObject([
+    {clips: [], unknownFields},
+  ]);
+});

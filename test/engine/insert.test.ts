@@ -12,6 +12,15 @@ test('a new lane goes beneath the adjustment and camera lanes', () => {
   ).toEqual(['media', 'text', 'camera', 'adjustment']);
 });
 
+test('a new lane goes beneath an adjustment that has an overlay above it', () => {
+  const project = buildProject(
+    ['media', 'adjustment', 'overlay'].map(kind => buildClip(kind, {kind})),
+  );
+  expect(
+    insertText(project, 'title', {}, 0).lanes.map(lane => lane.kind),
+  ).toEqual(['media', 'text', 'adjustment', 'overlay']);
+});
+
 test('a followsFilm clip grows with the film', () => {
   const project = buildProject([
     buildClip('a', {kind: 'adjustment', followsFilm: true}),

@@ -3,23 +3,11 @@ import {getRestDistance} from '@/engine/camera/lens';
 import {getTrack} from '@/engine/film/animation';
 import {DEFAULT_CLIP_MS} from '@/engine/film/constants';
 import {createClip} from '@/engine/film/defaults';
-import type {Clip, Project} from '@/engine/film/model';
+import type {Project} from '@/engine/film/model';
 import type {ShapeKind} from '@/engine/film/payloads/shape';
-import {getFilmFrameCount, roundToFrame} from '@/engine/film/time';
+import {roundToFrame} from '@/engine/film/time';
 import {getDefaultShapeProps} from '@/engine/shapes/shapeProps';
-import {insertClipOnNewLane} from './insert';
-
-function createFollowingClip(
-  project: Project,
-  fields: Pick<Clip, 'id' | 'kind'> & Partial<Clip>,
-): Clip {
-  return createClip({
-    startFrame: 0,
-    frameCount: getFilmFrameCount(project),
-    followsFilm: true,
-    ...fields,
-  });
-}
+import {createFollowingClip, insertClipOnNewLane} from './insert';
 
 export function insertShape(
   project: Project,

@@ -4,6 +4,7 @@ import {getEndFrame, roundToFrame} from '@/engine/film/time';
 import {UserError} from '@/utils/UserError';
 import {areAdjacent, retimeLane} from './addTransition';
 import {findFootageSpan, setClipSpan, shiftClip} from './clipSpan';
+import {listCuts} from './cuts';
 import {getLaneEndFrame} from './lanes';
 import {trimClip} from './trim';
 
@@ -103,13 +104,7 @@ export function cutToBeat(
   beatFrames: readonly number[],
 ): Project {
   const lane = findById(project.lanes, laneId);
-  const hasCut =
-    lane &&
-    (lane.transitions.length > 0 ||
-      lane.clips
-        .slice(1)
-        .some((clip, index) => areAdjacent(lane.clips[index], clip)));
-  if (!hasCut) {
+  if (!lane || listCuts(lane).length === 0) {
     throw new UserError(NO_CUT_ON_LANE);
   }
   if (beatFrames.length === 0) {

@@ -1,6 +1,6 @@
 import type {Project} from '@/engine/film/model';
 
-export const MAX_UNDO_STEPS = 100;
+const MAX_UNDO_STEPS = 100;
 
 /** Drops the states after `cursor` and appends `project`. The new cursor is the last index. */
 export function appendHistoryState(

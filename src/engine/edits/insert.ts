@@ -2,16 +2,37 @@ import {DEFAULT_CLIP_MS} from '@/engine/film/constants';
 import {createClip, createLane} from '@/engine/film/defaults';
 import type {Asset, Clip, Lane, Project} from '@/engine/film/model';
 import type {TextProps} from '@/engine/film/payloads/text';
-import {roundToFrame, storedMsToFrames} from '@/engine/film/time';
+import {
+  getFilmFrameCount,
+  roundToFrame,
+  storedMsToFrames,
+} from '@/engine/film/time';
 
-/** A new lane goes on top, but beneath the adjustment and camera lanes. */
+/** A new lane goes on top, but beneath the camera and the topmost adjustment lanes. */
 function getDefaultLaneIndex({lanes}: Project): number {
-  const cameraIndex = lanes.findIndex(lane => lane.kind === 'camera');
-  let index = cameraIndex < 0 ? lanes.length : cameraIndex;
-  while (index > 0 && lanes[index - 1].kind === 'adjustment') {
+  const kinds = lanes.map(lane => lane.kind);
+  const topIndex = kinds.includes('camera')
+    ? kinds.indexOf('camera')
+    : kinds.length;
+  const adjustmentIndex = kinds.slice(0, topIndex).lastIndexOf('adjustment');
+  let index = adjustmentIndex < 0 ? topIndex : adjustmentIndex;
+  while (kinds[index - 1] === 'adjustment') {
     index--;
   }
   return index;
+}
+
+/** A clip that spans the film, and keeps doing so. */
+export function createFollowingClip(
+  project: Project,
+  fields: Pick<Clip, 'id' | 'kind'> & Partial<Clip>,
+): Clip {
+  return createClip({
+    startFrame: 0,
+    frameCount: getFilmFrameCount(project),
+    followsFilm: true,
+    ...fields,
+  });
 }
 
 /** Returns `prefix` followed by the lowest number that no record uses. */

@@ -23,7 +23,7 @@ export function findKeyframe(
   );
 }
 
-export function updateKeyframe(
+function updateKeyframe(
   clip: Clip,
   keyframeId: string,
   fields: Partial<Keyframe>,

@@ -1,3 +1,4 @@
+import {findGroupKey, getGroupKey} from '@/engine/film/clipGroups';
 import {getFrameSize} from '@/engine/film/frameSize';
 import {createClip} from '@/engine/film/defaults';
 import type {Asset, Mask, Project} from '@/engine/film/model';
@@ -5,6 +6,7 @@ import {findById, locateClip} from '@/engine/film/queries';
 import {getCoverScale} from '@/engine/render/mediaPlacement';
 import {getDefaultShapeProps} from '@/engine/shapes/shapeProps';
 import {deriveUnusedId, insertClipOnNewLane, registerAsset} from './insert';
+import {detachClip} from './transitions';
 import {assertUnlocked, setClipFields, updateLane} from './update';
 
 export type MaskScope = 'clip' | 'lane';
@@ -38,6 +40,15 @@ function isMaskInUse({lanes}: Project, maskId: string): boolean {
   );
 }
 
+/** A mask source takes no transition, on any of its pieces. */
+function detachMaskSource(project: Project, sourceClipId: string): Project {
+  const groupKey = findGroupKey(project, sourceClipId);
+  return project.lanes
+    .flatMap(lane => lane.clips)
+    .filter(clip => getGroupKey(clip) === groupKey)
+    .reduce((edited, clip) => detachClip(edited, clip.id), project);
+}
+
 /** Sets or, with null, removes a mask. Clips may share a record, so a change always makes a new one. */
 export function setMask(
   project: Project,
@@ -66,7 +77,9 @@ export function setMask(
   const masks = project.masks.filter(
     other => other !== replacedMask || isMaskInUse(edited, other.id),
   );
-  return {...edited, masks: mask ? [...masks, mask] : masks};
+  return mask
+    ? detachMaskSource({...edited, masks: [...masks, mask]}, mask.sourceClipId)
+    : {...edited, masks};
 }
 
 /** Adds `asset` under a text or shape, for its span and filling the frame, and shows it only inside. */

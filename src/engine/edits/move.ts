@@ -141,6 +141,7 @@ export function moveClipToNewLane(
           extractClip(project, clipId),
           source.clip,
           laneIndex,
+          {laneMaskId: source.lane.laneMaskId},
         );
   return moveClip(separated, clipId, startFrame);
 }

@@ -1,10 +1,8 @@
-import {createClip} from '@/engine/film/defaults';
 import type {Project} from '@/engine/film/model';
 import type {OverlayProps} from '@/engine/film/payloads/overlay';
 import {findClip} from '@/engine/film/queries';
-import {getFilmFrameCount} from '@/engine/film/time';
 import {resolveOverlayProps} from '@/engine/overlays/overlayProps';
-import {insertClipOnNewLane} from './insert';
+import {createFollowingClip, insertClipOnNewLane} from './insert';
 import {setPayloadFields} from './update';
 
 /** Adds an overlay that spans the film, above the lane `currentLaneId`. With none, or a sound lane, it goes where any new lane does. */
@@ -14,12 +12,9 @@ export function insertOverlay(
   overlayId: string,
   currentLaneId?: string,
 ): Project {
-  const clip = createClip({
+  const clip = createFollowingClip(project, {
     id: clipId,
     kind: 'overlay',
-    startFrame: 0,
-    frameCount: getFilmFrameCount(project),
-    followsFilm: true,
     payload: resolveOverlayProps({overlayId}),
   });
   const currentIndex = project.lanes.findIndex(

@@ -8,7 +8,7 @@ function omitLane(project: Project, laneId: string): Project {
   return {...project, lanes: project.lanes.filter(({id}) => id !== laneId)};
 }
 
-/** Takes a clip and its transitions off its lane, and drops the lane once empty. References to the clip remain. */
+/** Takes a clip and its transitions off its lane, and drops the lane once it holds no data. References to the clip remain. */
 export function extractClip(project: Project, clipId: string): Project {
   const detached = detachClip(project, clipId);
   const lane = locateEditableClip(detached, clipId)?.lane;
@@ -16,7 +16,8 @@ export function extractClip(project: Project, clipId: string): Project {
     return project;
   }
   const clips = lane.clips.filter(({id}) => id !== clipId);
-  return clips.length === 0
+  return clips.length === 0 &&
+    Object.keys(lane.unknownFields ?? {}).length === 0
     ? omitLane(detached, lane.id)
     : updateLane(detached, lane.id, () => ({...lane, clips}));
 }

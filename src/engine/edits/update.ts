@@ -2,7 +2,7 @@ import type {Clip, Lane, Project} from '@/engine/film/model';
 import {locateClip, type ClipLocation} from '@/engine/film/queries';
 import {UserError} from '@/utils/UserError';
 
-export function replaceAtIndex<Item>(
+function replaceAtIndex<Item>(
   items: readonly Item[],
   index: number,
   item: Item,

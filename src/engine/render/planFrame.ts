@@ -72,5 +72,3 @@ export function planFrame(project: Project, timeMs: number): FramePlan {
     items: dropInvisibleItems(items, getFrameSize(project.aspect)),
   };
 }
-
-export {listLayers} from './plannedItems';
