@@ -1,5 +1,6 @@
 import {expect, test} from '@jest/globals';
 import {insertTransition} from '@/engine/edits/addTransition';
+import {splitClip} from '@/engine/edits/split';
 import {Mixer} from '@/engine/sound/Mixer';
 import {buildClip, buildLane, buildProject} from '../helpers/films';
 import {SAMPLE_RATE, synthesizeSignal, synthesizeTone} from './signals';
@@ -157,3 +158,20 @@ test('a sum above full scale is turned down, not clipped', async () => {
     );
   expect(Math.max(...errors)).toBeLessThan(0.002);
 });
+
+test.each([
+  ['in', 3, 0.2],
+  ['out', 57, 1.8],
+])(
+  'a split inside a fade %s does not change it',
+  async (_edge, frame, seconds) => {
+    const whole = buildSoundProject([
+      buildSound('high', {fadeInMs: 600, fadeOutMs: 600}),
+    ]);
+    const values = await mixProject(splitClip(whole, 'high', frame, 'right'));
+    expect(values[seconds * SAMPLE_RATE]).toBeCloseTo(
+      0.4 * Math.sin(Math.PI / 6),
+      3,
+    );
+  },
+);

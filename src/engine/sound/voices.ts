@@ -72,6 +72,23 @@ function isContinuation(
   );
 }
 
+/** The first and last of the pieces that play on, unbroken, through the clip at `clipIndex`. */
+function findOuterPieces(
+  {clips}: Lane,
+  clipIndex: number,
+  fps: number,
+): [Clip, Clip] {
+  let firstIndex = clipIndex;
+  let lastIndex = clipIndex;
+  while (isContinuation(clips[firstIndex - 1], clips[firstIndex], fps)) {
+    firstIndex--;
+  }
+  while (isContinuation(clips[lastIndex], clips[lastIndex + 1], fps)) {
+    lastIndex++;
+  }
+  return [clips[firstIndex], clips[lastIndex]];
+}
+
 function createRamps(
   startSample: number,
   inCount: number,
@@ -107,13 +124,14 @@ function createVoice(
   const declickOutCount = isContinuation(clip, lane.clips[clipIndex + 1], fps)
     ? 0
     : DECLICK_SAMPLE_COUNT;
-  // Fades count from the cuts, so a transition does not move them.
+  // Fades count from the outer cuts, so neither a transition nor a split changes them.
+  const [first, last] = findOuterPieces(lane, clipIndex, fps);
   const inCutSample = framesToSamples(
-    clip.startFrame - getYieldedFrameCount(lane, clip.id, 'start'),
+    first.startFrame - getYieldedFrameCount(lane, first.id, 'start'),
     fps,
   );
   const outCutSample = framesToSamples(
-    getEndFrame(clip) + getYieldedFrameCount(lane, clip.id, 'end'),
+    getEndFrame(last) + getYieldedFrameCount(lane, last.id, 'end'),
     fps,
   );
   return {
@@ -131,9 +149,9 @@ function createVoice(
       ),
       ...createRamps(
         inCutSample,
-        msToSamples(clip.fadeInMs),
+        msToSamples(first.fadeInMs),
         outCutSample,
-        msToSamples(clip.fadeOutMs),
+        msToSamples(last.fadeOutMs),
       ),
     ],
   };
