@@ -5,6 +5,7 @@ import {
 } from '@/hooks/editor/timeline/timelineMetrics';
 import {createLargeFilm} from '../../dev/bench/largeFilm';
 import {buildKeyframes, buildLane, buildProject} from '../helpers/films';
+import {readFrameCounter} from '../helpers/pixels';
 import {expect, test} from './support/fixtures';
 import {buildTitle} from './support/layers';
 import {
@@ -42,6 +43,16 @@ test('a fling keeps scrubbing after the finger lifts', async ({app, page}) => {
     -3 * SECOND_PT,
   );
   await expect.poll(() => getPlayheadSeconds(page)).toBeGreaterThan(5);
+});
+
+test('a scrub back over seen footage ends on the exact frame', async ({
+  app,
+  film,
+}) => {
+  await app.openProject(await film.createProject(['count60.mp4']));
+  await app.scrubTo(2);
+  await app.scrubTo(1.1);
+  expect(readFrameCounter(await app.captureCanvas())).toBe(66);
 });
 
 test('a pinch zooms from the whole film down to single frames', async ({

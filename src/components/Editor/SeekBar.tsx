@@ -27,7 +27,7 @@ export function SeekBar(): ReactElement {
   const settledFrame = useSettledFrame();
   const [{width}, handleLayout] = useLayoutSize();
   const seekToPoint = ({x}: Point): void =>
-    player.seekToFrame((x / width) * frameCount);
+    player.scrubToFrame((x / width) * frameCount);
   const gesture = useSimultaneousGestures(
     usePointerTap(seekToPoint),
     usePointerDrag(() => {

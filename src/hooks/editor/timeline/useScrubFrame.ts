@@ -25,7 +25,7 @@ export function useScrubFrame({
   const seekPlayer = useCallback(
     (frame: number) => {
       syncedFrame.current = frame;
-      player.seekToFrame(frame);
+      player.scrubToFrame(frame);
     },
     [player],
   );

@@ -135,7 +135,7 @@ export function useTimelineDrag({
         values.scrollFrame.set(Math.round(scrollFrame));
         values.scrollY.set(scrollY);
         previewDrag();
-        player.seekToFrame(scrollFrame);
+        player.scrubToFrame(scrollFrame);
       }
       animationFrame = requestAnimationFrame(scrollAtEdges);
     }
