@@ -49,6 +49,7 @@ export interface TextEntry {
 export type PhotoAccessChoice = 'settings' | 'files' | 'close';
 
 export type ImportStatus =
+  | {type: 'picking'; onCancel: () => void}
   | {type: 'running'; fileCount: number; percent: number; onCancel: () => void}
   | {type: 'photosDenied'; onChoose: (choice: PhotoAccessChoice) => void};
 
@@ -115,10 +116,10 @@ export function createEditorStore(): StoreApi<EditorState> {
       const {textEntry, importStatus, isFullScreen, activePanel} = get();
       if (textEntry) {
         set({textEntry: null});
-      } else if (importStatus?.type === 'running') {
-        importStatus.onCancel();
-      } else if (importStatus) {
+      } else if (importStatus?.type === 'photosDenied') {
         importStatus.onChoose('close');
+      } else if (importStatus) {
+        importStatus.onCancel();
       } else if (isFullScreen) {
         set({isFullScreen: false});
       } else if (activePanel) {

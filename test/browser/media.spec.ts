@@ -1,4 +1,9 @@
-import {buildClip, buildLane, buildProject} from '../helpers/films';
+import {
+  buildClip,
+  buildLane,
+  buildProject,
+  getFixturePath,
+} from '../helpers/films';
 import {
   BLUE,
   GREEN,
@@ -160,4 +165,20 @@ test('videos beyond the decoder capacity composite correctly on WebGL', async ({
     [85, 170, 0],
     3,
   );
+});
+
+test('files that arrive after the wait for them was cancelled are not added', async ({
+  app,
+  page,
+}) => {
+  await app.createFilm();
+  await app.openPanel('Add');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.tapButton('Photos'),
+  ]);
+  await expect(page.getByText('Getting your files…')).toBeVisible();
+  await app.tapButton('Cancel');
+  await chooser.setFiles(getFixturePath('quad.png'));
+  expect((await app.getSavedProject()).lanes).toEqual([]);
 });

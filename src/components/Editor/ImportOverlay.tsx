@@ -61,11 +61,19 @@ export function ImportOverlay({status}: {status: ImportStatus}): ReactElement {
         <PhotoAccessExplainer onChoose={status.onChoose} />
       ) : (
         <>
-          <ProgressView
-            label="Import progress"
-            percent={status.percent}
-            statusText={`Importing ${formatCount(status.fileCount, 'file')}…`}
-          />
+          {status.type === 'picking' ? (
+            <ProgressView
+              label="Import progress"
+              percent={0}
+              statusText="Getting your files…"
+            />
+          ) : (
+            <ProgressView
+              label="Import progress"
+              percent={status.percent}
+              statusText={`Importing ${formatCount(status.fileCount, 'file')}…`}
+            />
+          )}
           <Button
             variant="secondary"
             label="Cancel"

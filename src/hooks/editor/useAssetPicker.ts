@@ -3,7 +3,7 @@ import {useServices} from '@/hooks/useAppContext';
 import {combineImportFailures} from '@/services/ImportService';
 import {hasErrorCode} from '@/services/ports/PortError';
 import type {PickedFile, PickOptions} from '@/services/ports/system';
-import type {PhotoAccessChoice} from '@/store/editorStore';
+import type {ImportStatus, PhotoAccessChoice} from '@/store/editorStore';
 import {useEditorSession} from './useEditorSession';
 
 export type MediaSource = 'photos' | 'files' | 'sound';
@@ -53,45 +53,49 @@ export function useAssetPicker(): PickAssets {
       );
   }
 
-  async function importFiles(
-    pickedFiles: PickedFile[],
-    requiresSound: boolean,
-  ): Promise<Asset[]> {
-    const controller = new AbortController();
-    const onProgress = (fraction: number): void =>
-      setImportStatus({
-        type: 'running',
-        fileCount: pickedFiles.length,
-        percent: Math.floor(fraction * 100),
-        onCancel: () => controller.abort(),
-      });
-    onProgress(0);
-    const {assets, failures} = await importer.importFiles(pickedFiles, {
-      signal: controller.signal,
-      onProgress,
-      requiresSound,
-    });
-    if (controller.signal.aborted) {
-      return [];
-    }
-    if (failures.length > 0) {
-      showError(combineImportFailures(failures));
-    }
-    return assets;
-  }
-
   return async (source, options) => {
+    const controller = new AbortController();
+    const {signal} = controller;
+    // A cancelled pick may settle long after, when another import has the overlay.
+    const showStatus = (status: ImportStatus | null): void => {
+      if (!signal.aborted) {
+        setImportStatus(status);
+      }
+    };
+    const onCancel = (): void => {
+      showStatus(null);
+      controller.abort();
+    };
     player.pause();
+    // The system picker closes before it has downloaded and copied the files.
+    showStatus({type: 'picking', onCancel});
     try {
-      return await importFiles(
-        await pickFiles(source, options),
-        source === 'sound',
-      );
+      const pickedFiles = await pickFiles(source, options);
+      const onProgress = (fraction: number): void =>
+        showStatus({
+          type: 'running',
+          fileCount: pickedFiles.length,
+          percent: Math.floor(fraction * 100),
+          onCancel,
+        });
+      onProgress(0);
+      const {assets, failures} = await importer.importFiles(pickedFiles, {
+        signal,
+        onProgress,
+        requiresSound: source === 'sound',
+      });
+      if (signal.aborted) {
+        return [];
+      }
+      if (failures.length > 0) {
+        showError(combineImportFailures(failures));
+      }
+      return assets;
     } catch (error) {
       showError(error, "The files couldn't be imported.");
       return [];
     } finally {
-      setImportStatus(null);
+      showStatus(null);
     }
   };
 }
