@@ -15,6 +15,8 @@ import {renderJpeg} from './ThumbnailService';
 declare function btoa(binary: string): string;
 
 const TILE_SIDE = 128;
+/** Both dark and light cut-outs show on it. */
+const TILE_BACKGROUND = '#808080';
 /** About 5 KB each. */
 const MAX_CACHED_TILE_COUNT = 800;
 const MIN_PLACEHOLDER_STEP_MS = 1000 / 32;
@@ -35,7 +37,10 @@ const getTileProject = memoizeByIdentity((asset: Asset) => {
     fps: MAX_FPS,
     createdAt: '',
   });
-  return setFraming(insertMedia(empty, id, asset, 0), id, 0, 'fill');
+  return {
+    ...setFraming(insertMedia(empty, id, asset, 0), id, 0, 'fill'),
+    background: TILE_BACKGROUND,
+  };
 });
 
 function getTileKey({asset, timeMs}: Omit<TileRequest, 'onReady'>): string {

@@ -7,7 +7,6 @@ import {AnimatePanel} from './panels/Animate/AnimatePanel';
 import {CameraPanel} from './panels/Camera/CameraPanel';
 import {MaskPanel} from './panels/Mask/MaskPanel';
 import {OverlaysPanel} from './panels/Overlays/OverlaysPanel';
-import {ShapePanel} from './panels/Shape/ShapePanel';
 import {TextPanel} from './panels/Text/TextPanel';
 import {TransitionsPanel} from './panels/Transitions/TransitionsPanel';
 
@@ -31,5 +30,4 @@ export const PANELS: Partial<Record<PanelId, ComponentType>> = {
   mask: MaskPanel,
   camera: CameraPanel,
   animate: AnimatePanel,
-  shape: ShapePanel,
 };

@@ -14,7 +14,7 @@ export function findSelectedClip(
 }
 
 /** The selected lane, or the lane of the selected clip or transition. */
-export function findSelectedLane(
+function findSelectedLane(
   project: Project,
   selection: Selection | null,
 ): Lane | undefined {

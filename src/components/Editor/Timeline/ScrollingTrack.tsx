@@ -25,5 +25,6 @@ export function ScrollingTrack({
 }
 
 const styles = StyleSheet.create({
-  track: {position: 'absolute', top: 0, bottom: 0, left: '50%'},
+  // TalkBack skips the children of a view that has no width.
+  track: {position: 'absolute', top: 0, bottom: 0, left: '50%', right: 0},
 });

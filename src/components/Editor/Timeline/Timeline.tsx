@@ -70,7 +70,7 @@ export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
               </ScrollingTrack>
             </View>
             <View testID="timeline-lanes" style={styles.viewport}>
-              <Animated.View style={scrollStyle}>
+              <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
                 {visibleRows.map(row => (
                   <LaneRow
                     key={rows[row].id}
@@ -78,7 +78,6 @@ export function Timeline({isFolded}: {isFolded: boolean}): ReactElement {
                     row={row}
                     selection={row === selectedRow ? selection : null}
                     frameWindow={frameWindow}
-
                     onAppend={handleAppend}
                   />
                 ))}

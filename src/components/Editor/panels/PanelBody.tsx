@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {SPACING} from '@/theme/metrics';
 
-/** A panel's column of rows. It scrolls on a short screen or with large text. */
+/** A panel's column of rows. It scrolls on a short screen or with large text, and yields to a drag of the colour picker. */
 export function PanelBody({children}: {children: ReactNode}): ReactElement {
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.body}>
