@@ -17,7 +17,7 @@ function runFilmTool(...args) {
   }).trim();
 }
 
-test('a preset starts at the playhead, and its words show on the canvas as they are typed', async ({
+test('acceptance check 4: a preset starts at the playhead, and its words show on the canvas as they are typed', async ({
   app,
 }) => {
   await app.createFilm();

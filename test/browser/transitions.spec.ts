@@ -28,7 +28,7 @@ async function tapFirst(app, testId) {
   await app.page.touchscreen.tap(x + 10, y + height / 2);
 }
 
-test('acceptance 5: a 1 s transition takes 0.5 s from each clip, sits on the cut and plays once', async ({
+test('acceptance check 5: a 1 s transition takes 0.5 s from each clip, sits on the cut and plays once', async ({
   app,
   page,
 }) => {
@@ -45,7 +45,10 @@ test('acceptance 5: a 1 s transition takes 0.5 s from each clip, sits on the cut
   await app.expectCanvasColor(0.5, 0.5, [128, 0, 128]);
 });
 
-test('acceptance 6: a lane with one clip asks for two', async ({app, page}) => {
+test('acceptance check 6: a lane with one clip asks for two', async ({
+  app,
+  page,
+}) => {
   await app.openProject(buildColorClips(90));
   await tapFirst(app, 'clip');
   await app.openPanel('Transitions');

@@ -39,7 +39,7 @@ export function getClip(page, name) {
 }
 
 /** The accessible names of the mounted clips, by lane from the top, such as "Title, 0:00.00 to 0:03.00". */
-export function readLanes(page) {
+function readLanes(page) {
   return page
     .getByTestId('lane')
     .evaluateAll(lanes =>
