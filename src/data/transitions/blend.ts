@@ -117,11 +117,12 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   },
   {
     name: 'Negative',
+    isStationary: true,
     body: `
-      half4 color = sampleCut(point / (1.0 + 0.08 * peak));
-      float3 negative = smoothstep(0.1, 0.95, 1.0 - getStraightColor(color));
+      half4 color = mixInputs(point, smoothstep(0.43, 0.57, progress));
+      float3 negative = saturate(1.15 - 1.35 * getStraightColor(color));
       float3 toned = mix(negative, getLuma(negative) * float3(0.7, 0.95, 1.2), 0.7);
-      return paintColor(color, toned, smoothstep(0.35, 0.55, peak - 0.15 * getRadius(point)));`,
+      return paintColor(color, toned, smoothstep(0.35, 0.55, peak - 0.15 * dot(point, point)));`,
   },
   {
     name: 'Silhouette',
@@ -170,8 +171,8 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
     name: 'Ghost',
     body: `
       half4 outgoing = sampleFrom(point / (1.0 + 0.5 * eased) + float2(0.0, 0.08 * eased));
-      half4 incoming = sampleTo(point / (1.12 - 0.12 * eased));
-      half4 pale = paintColor(outgoing, getLuma(outgoing.rgb) * float3(1.1, 1.35, 1.5), brisk);
+      float4 incoming = sampleTo(point / (1.12 - 0.12 * eased));
+      float4 pale = paintColor(outgoing, getLuma(outgoing.rgb) * float3(1.1, 1.35, 1.5), brisk);
       return mix(mix(pale, incoming, brisk), max(pale, incoming), 0.45 * peak);`,
   },
   {

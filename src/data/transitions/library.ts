@@ -150,7 +150,7 @@ half4 paintColor(half4 color, float3 paint, float amount) {
   return half4(mix(color.rgb, saturate(paint) * color.a, amount), color.a);
 }
 
-half3 getStraightColor(half4 color) {
+float3 getStraightColor(float4 color) {
   return color.rgb / max(color.a, 0.001);
 }
 

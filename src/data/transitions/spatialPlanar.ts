@@ -67,9 +67,12 @@ export const PLANAR_DESIGNS: readonly TransitionDesign[] = [
       float uncovered = step(dot(point, direction), 0.0);
       float gutter = 0.4 * peak * easeIn(saturate(1.0 - 5.0 * abs(dot(point, direction))));
       spread.light = (1.0 - 0.8 * mix(turn * turn, (1.0 - turn) * (1.0 - turn), uncovered)) * (1.0 - gutter);
-      half4 pages = stackFace(mixInputs(spread.point, uncovered), spread, half4(0.0));
+      // On either side of the spine the leaf and the page under it show different inputs, so each is sampled once.
+      half4 outgoing = sampleFrom(uncovered > 0.0 ? leaf.point : spread.point);
+      half4 incoming = sampleTo(uncovered > 0.0 ? spread.point : reflect(leaf.point, direction));
+      half4 page = stackFace(mix(outgoing, incoming, uncovered), spread, half4(0.0));
       float coverage = getFaceCoverage(leaf, extent) * (leaf.isFront ? uncovered : 1.0 - uncovered);
-      return mix(pages, sampleTwoSided(leaf, direction, float2(0.0)), coverage);`,
+      return mix(page, shadeColor(mix(incoming, outgoing, uncovered), leaf.light), coverage);`,
   },
   {
     name: 'Louvres',
