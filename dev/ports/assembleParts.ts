@@ -16,8 +16,11 @@ import {withInput} from './mediaInput';
 import {openFile, openWritable} from './opfs';
 
 const AAC_BITRATE = 192_000;
-const WRITE_CHUNK_BYTE_COUNT = 1024 * 1024;
+const WRITE_CHUNK_BYTE_COUNT = 256 * 1024;
 const PCM_BYTES_PER_SECOND = SAMPLE_RATE * BYTES_PER_PCM_FRAME;
+
+/** A part is read once, forward, so it needs no cache. */
+const PART_SOURCE_OPTIONS = {maxCacheSize: 256 * 1024, useStreamReader: false};
 
 export async function createMp4Output(path: string): Promise<Output> {
   return new Output({
@@ -33,21 +36,26 @@ async function copyVideoPackets(
   partPaths: string[],
   source: EncodedVideoPacketSource,
   signal: AbortSignal,
+  addSoundUntil: (seconds: number) => Promise<void> | undefined,
 ): Promise<void> {
   let offsetSeconds = 0;
   for (const partPath of partPaths) {
-    await withInput(partPath, async input => {
-      const track = (await input.getPrimaryVideoTrack())!;
-      const decoderConfig = (await track.getDecoderConfig())!;
-      for await (const packet of new EncodedPacketSink(track).packets()) {
-        signal.throwIfAborted();
-        await source.add(
-          packet.clone({timestamp: packet.timestamp + offsetSeconds}),
-          {decoderConfig},
-        );
-      }
-      offsetSeconds += await track.computeDuration();
-    });
+    await withInput(
+      partPath,
+      async input => {
+        const track = (await input.getPrimaryVideoTrack())!;
+        const decoderConfig = (await track.getDecoderConfig())!;
+        for await (const packet of new EncodedPacketSink(track).packets()) {
+          signal.throwIfAborted();
+          const timestamp = packet.timestamp + offsetSeconds;
+          // The muxer holds in memory whatever one track has ahead of the other.
+          await addSoundUntil(timestamp);
+          await source.add(packet.clone({timestamp}), {decoderConfig});
+        }
+        offsetSeconds += await track.computeDuration();
+      },
+      PART_SOURCE_OPTIONS,
+    );
   }
   source.close();
 }
@@ -58,26 +66,28 @@ async function createAacSource(): Promise<AudioSampleSource> {
   return new AudioSampleSource({codec: 'aac', bitrate: AAC_BITRATE});
 }
 
-async function encodePcmFile(
+/** Returns a function that encodes the file, a second at a time, up to a time. */
+async function createPcmFeeder(
   pcmPath: string,
   source: AudioSampleSource,
-  signal: AbortSignal,
-): Promise<void> {
+): Promise<(seconds: number) => Promise<void>> {
   const file = await openFile(pcmPath);
-  for (let offset = 0; offset < file.size; offset += PCM_BYTES_PER_SECOND) {
-    signal.throwIfAborted();
-    const sample = new AudioSample({
-      data: await file
-        .slice(offset, offset + PCM_BYTES_PER_SECOND)
-        .arrayBuffer(),
-      format: 's16',
-      numberOfChannels: CHANNEL_COUNT,
-      sampleRate: SAMPLE_RATE,
-      timestamp: offset / PCM_BYTES_PER_SECOND,
-    });
-    await source.add(sample).finally(() => sample.close());
-  }
-  source.close();
+  let offset = 0;
+  return async seconds => {
+    while (offset < Math.min(file.size, (seconds + 1) * PCM_BYTES_PER_SECOND)) {
+      const sample = new AudioSample({
+        data: await file
+          .slice(offset, offset + PCM_BYTES_PER_SECOND)
+          .arrayBuffer(),
+        format: 's16',
+        numberOfChannels: CHANNEL_COUNT,
+        sampleRate: SAMPLE_RATE,
+        timestamp: offset / PCM_BYTES_PER_SECOND,
+      });
+      offset += PCM_BYTES_PER_SECOND;
+      await source.add(sample).finally(() => sample.close());
+    }
+  };
 }
 
 export async function assembleParts(
@@ -98,10 +108,12 @@ export async function assembleParts(
   }
   try {
     await output.start();
-    await Promise.all([
-      copyVideoPackets(partPaths, videoSource, signal),
-      audioSource && encodePcmFile(pcmPath!, audioSource, signal),
-    ]);
+    const addSoundUntil =
+      audioSource && (await createPcmFeeder(pcmPath!, audioSource));
+    await copyVideoPackets(partPaths, videoSource, signal, seconds =>
+      addSoundUntil?.(seconds),
+    );
+    await addSoundUntil?.(Infinity);
     await output.finalize();
   } catch (error) {
     await output.cancel();

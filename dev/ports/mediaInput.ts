@@ -1,9 +1,17 @@
-import {ALL_FORMATS, BlobSource, Input} from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BlobSource,
+  Input,
+  type BlobSourceOptions,
+} from 'mediabunny';
 import {openFile} from './opfs';
 
-export async function openInput(path: string): Promise<Input> {
+export async function openInput(
+  path: string,
+  options?: BlobSourceOptions,
+): Promise<Input> {
   return new Input({
-    source: new BlobSource(await openFile(path)),
+    source: new BlobSource(await openFile(path), options),
     formats: ALL_FORMATS,
   });
 }
@@ -11,8 +19,9 @@ export async function openInput(path: string): Promise<Input> {
 export async function withInput<Result>(
   path: string,
   task: (input: Input) => Promise<Result>,
+  options?: BlobSourceOptions,
 ): Promise<Result> {
-  const input = await openInput(path);
+  const input = await openInput(path, options);
   try {
     return await task(input);
   } finally {
