@@ -11,8 +11,18 @@ import {hasQueryFlag} from './queryFlags';
 import {storeSampleFilms} from './samples/films/storeSampleFilms';
 import {simulation} from './simulation';
 
+declare global {
+  interface Window {
+    /** A browser test sets it to store films before the first screen reads them. */
+    seedStorage?: (
+      services: ReturnType<typeof createServices>,
+    ) => Promise<void>;
+  }
+}
+
 const [ports] = await Promise.all([createBrowserPorts(), loadInterfaceFonts()]);
 const services = createServices(ports);
+await window.seedStorage?.(services);
 if (hasQueryFlag('samples')) {
   await storeSampleFilms(services);
 }

@@ -20,10 +20,9 @@ const HIDDEN_OVERLAY_CSS = '[data-testid=canvas-overlay] {visibility: hidden}';
 
 /** Drives the real screens by touch. */
 export class AppDriver {
-  constructor(page, touch, harness) {
+  constructor(page, touch) {
     this.page = page;
     this.touch = touch;
-    this.harness = harness;
   }
 
   async launch(query = '') {
@@ -90,7 +89,15 @@ export class AppDriver {
 
   /** Stores `project` and opens it in the editor. Its assets come from `film.importAssets`. */
   async openProject(project) {
-    await this.harness.getCommands('film').saveProject(project);
+    await this.page.addInitScript(seededProject => {
+      window.seedStorage = async ({projectStore}) => {
+        // A reload must find the film as the test left it.
+        if (!sessionStorage.getItem(seededProject.id)) {
+          sessionStorage.setItem(seededProject.id, 'seeded');
+          await projectStore.saveProject(seededProject);
+        }
+      };
+    }, project);
     await this.launch();
     await this.page.getByText(project.name, {exact: true}).tap();
     await expect(this.page.getByTestId('canvas')).toBeVisible();

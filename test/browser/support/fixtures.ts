@@ -18,7 +18,7 @@ export const test = baseTest.extend({
     await provide(new FilmDriver(harness, testInfo));
   },
 
-  async app({page, context, harness}, provide) {
+  async app({page, context}, provide) {
     await page.addInitScript(() => {
       window.hapticTickCount = 0;
       navigator.vibrate = () => window.hapticTickCount++;
@@ -29,7 +29,6 @@ export const test = baseTest.extend({
       new AppDriver(
         page,
         new Touchscreen(page, await context.newCDPSession(page)),
-        harness,
       ),
     );
     expect(pageErrors).toEqual([]);
