@@ -51,6 +51,10 @@ export async function serveWebBuild(): Promise<WebServer> {
     await build(VITE_OPTIONS);
     writeFileSync(STAMP_PATH, sourceHash);
   }
-  const server = await preview({...VITE_OPTIONS, preview: {port: 0}});
+  const server = await preview({
+    ...VITE_OPTIONS,
+    // Compressing the bundle for every page costs more than loopback saves.
+    preview: {port: 0, headers: {'Content-Encoding': 'identity'}},
+  });
   return {url: server.resolvedUrls!.local[0], close: () => server.close()};
 }
