@@ -29,9 +29,10 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   },
   {
     name: 'Additive',
+    isStationary: true,
     body: `
-      half4 outgoing = sampleFrom(point);
-      half4 incoming = sampleTo(point);
+      float4 outgoing = sampleFrom(point);
+      float4 incoming = sampleTo(point);
       half4 sum = outgoing * (1.0 - smoothstep(0.25, 1.0, progress)) + incoming * smoothstep(0.0, 0.75, progress);
       return min(sum, max(outgoing.a, incoming.a));`,
   },
@@ -47,24 +48,25 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
     name: 'Luma Fade',
     variants: {'Lights First': {firstLuma: 1}, 'Darks First': {firstLuma: 0}},
     body: `
-      half4 outgoing = sampleFrom(point);
-      half4 incoming = sampleTo(point);
+      float4 outgoing = sampleFrom(point);
+      float4 incoming = sampleTo(point);
       float order = abs(firstLuma - getLuma(mix(outgoing.rgb, incoming.rgb, 0.35)));
       return mix(outgoing, incoming, sweepFront(order * 1.7 - 0.35, 0.35));`,
   },
   {
     name: 'Lighten',
+    isStationary: true,
     body: `
-      half4 outgoing = sampleFrom(point);
-      half4 incoming = sampleTo(point);
+      float4 outgoing = sampleFrom(point);
+      float4 incoming = sampleTo(point);
       half4 lightest = shadeColor(max(outgoing, incoming), 1.0 + 0.1 * peak);
       return mix(mix(outgoing, incoming, eased), lightest, peak);`,
   },
   {
     name: 'Multiply',
     body: `
-      half4 outgoing = sampleFrom(point);
-      half4 incoming = sampleTo(point);
+      float4 outgoing = sampleFrom(point);
+      float4 incoming = sampleTo(point);
       float3 firstInk = (outgoing.a - outgoing.rgb) * (1.0 - smoothstep(0.45, 1.0, progress));
       float3 secondInk = (incoming.a - incoming.rgb) * smoothstep(0.0, 0.55, progress);
       float3 printed = (1.0 - firstInk) * (1.0 - secondInk) * (1.0 + 0.3 * peak);
@@ -72,9 +74,10 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   },
   {
     name: 'Difference',
+    isStationary: true,
     body: `
-      half4 outgoing = sampleFrom(point);
-      half4 incoming = sampleTo(point);
+      float4 outgoing = sampleFrom(point);
+      float4 incoming = sampleTo(point);
       return paintColor(mix(outgoing, incoming, eased), 1.5 * abs(outgoing.rgb - incoming.rgb), peak);`,
   },
   {
@@ -99,8 +102,8 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   {
     name: 'Channel Fade',
     body: `
-      half4 outgoing = sampleFrom(point);
-      half4 incoming = sampleTo(point);
+      float4 outgoing = sampleFrom(point);
+      float4 incoming = sampleTo(point);
       float3 amounts = smoothstep(0.0, 0.5, progress - float3(0.0, 0.25, 0.5));
       float3 alphas = mix(outgoing.aaa, incoming.aaa, amounts);
       return half4(mix(outgoing.rgb, incoming.rgb, amounts), max(alphas.r, alphas.b));`,
@@ -119,15 +122,15 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
     name: 'Negative',
     isStationary: true,
     body: `
-      half4 color = mixInputs(point, smoothstep(0.43, 0.57, progress));
-      float3 negative = saturate(1.15 - 1.35 * getStraightColor(color));
-      float3 toned = mix(negative, getLuma(negative) * float3(0.7, 0.95, 1.2), 0.7);
-      return paintColor(color, toned, smoothstep(0.35, 0.55, peak - 0.15 * dot(point, point)));`,
+      float4 color = mixInputs(point, smoothstep(0.43, 0.57, progress));
+      float darkness = max(color.a - dot(color.rgb, float3(0.26, 0.86, 0.09)), 0.0);
+      float3 negative = darkness * float3(0.7, 0.88, 1.0);
+      return half4(mix(color.rgb, negative, smoothstep(0.3, 0.5, peak)), color.a);`,
   },
   {
     name: 'Silhouette',
     body: `
-      half4 outgoing = sampleFrom(point);
+      float4 outgoing = sampleFrom(point);
       float highlight = smoothstep(0.3, 0.5, getLuma(getStraightColor(outgoing)));
       half4 bleached = paintColor(outgoing, float3(0.98, 0.96, 0.92) * highlight, smoothstep(0.0, 0.4, progress));
       return mix(bleached, sampleTo(point), staggerProgress(0.55 + 0.45 * highlight, 0.65));`,
@@ -170,10 +173,10 @@ export const BLEND_DESIGNS: readonly TransitionDesign[] = [
   {
     name: 'Ghost',
     body: `
-      half4 outgoing = sampleFrom(point / (1.0 + 0.5 * eased) + float2(0.0, 0.08 * eased));
-      float4 incoming = sampleTo(point / (1.12 - 0.12 * eased));
-      float4 pale = paintColor(outgoing, getLuma(outgoing.rgb) * float3(1.1, 1.35, 1.5), brisk);
-      return mix(mix(pale, incoming, brisk), max(pale, incoming), 0.45 * peak);`,
+      float4 outgoing = sampleFrom(point * (1.0 - 0.33 * eased) + float2(0.0, 0.08 * eased));
+      float3 pale = min(getLuma(outgoing.rgb) * float3(1.1, 1.35, 1.5), outgoing.a);
+      outgoing.rgb = mix(outgoing.rgb, pale, brisk);
+      return mix(outgoing, float4(sampleTo(point * (0.9 + 0.1 * eased))), eased);`,
   },
   {
     name: 'Light Streaks',

@@ -138,15 +138,15 @@ half4 sampleStrip(float2 point, float2 axis, float amount) {
   return mix(sampleFrom(moved), incoming, getCoverage(dot(moved, axis) + reach));
 }
 
-half4 shadeColor(half4 color, float gain) {
+half4 shadeColor(float4 color, float gain) {
   return half4(min(color.rgb * gain, color.a), color.a);
 }
 
-half4 addLight(half4 color, float3 light) {
+half4 addLight(float4 color, float3 light) {
   return half4(color.rgb + (color.a - color.rgb) * saturate(light), color.a);
 }
 
-half4 paintColor(half4 color, float3 paint, float amount) {
+half4 paintColor(float4 color, float3 paint, float amount) {
   return half4(mix(color.rgb, saturate(paint) * color.a, amount), color.a);
 }
 

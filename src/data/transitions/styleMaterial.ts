@@ -48,14 +48,16 @@ export const MATERIAL_DESIGNS: readonly TransitionDesign[] = [
       float2 lastEdge = getDirection((index + 1.0 + 0.7 * nextJitter) * TAU / 13.0);
       float2 heading = -getPerpendicular(normalize(firstEdge + lastEdge));
       float travel = length(extent) * (1.1 + 1.2 * random.y) * (0.05 * brisk + easeIn(progress));
-      float2 crackNormal = normalize(heading + firstEdge * (random.y - 0.5) * 1.6);
+      float2 crackNormal = 0.9 * heading + firstEdge * (random.y - 0.5) * 1.4;
       float crack = dot(point - heading * travel, crackNormal) - 0.14 - 0.3 * random.z;
       float gap = 0.5 * travel * dot(heading, crackNormal);
       float2 shard = point - heading * travel * (crack > 0.5 * gap ? 1.5 : 1.0);
       float edgeDistance = max(max(-dot(shard, firstEdge), dot(shard, lastEdge)), min(crack, gap - crack)) - 0.5 * pixel;
       float glint = ((0.25 + 0.5 * random.x) * saturate(1.0 + edgeDistance / (0.003 + pixel)) + 0.25 * random.z * random.z) * min(4.0 * peak, 1.0);
-      half4 below = shadeColor(sampleTo(point), 0.4 + 0.6 * brisk);
-      return mix(below, addLight(sampleFrom(shard), float3(0.85, 0.95, 1.0) * glint), getCoverage(edgeDistance));`,
+      float4 below = sampleTo(point);
+      below.rgb *= 0.4 + 0.6 * brisk;
+      float4 glass = sampleFrom(shard);
+      return mix(below, mix(glass, glass.aaaa, glint), getCoverage(edgeDistance));`,
   },
   {
     name: 'Ripple',
