@@ -11,18 +11,26 @@ import {PortError} from '@/services/ports/PortError';
 import {createBitmapFrame} from './bitmaps';
 import {getOriginSeconds} from './mediaInput';
 import {createYuvFrame} from './yuvFrame';
+import {PlaneReader} from './yuvPlanes';
 
 const METADATA_ONLY = {metadataOnly: true};
 const TIMESTAMP_EPSILON_SECONDS = 1e-5;
 /** Decoding up to a nearer key frame is cheaper than a new decoder. */
 const MAX_DECODE_AHEAD_SECONDS = 0.25;
 
+/** The engine takes all video as opaque, as a phone's decoders deliver it. */
+function createOpaqueFrame(sample: VideoSample): VideoFrame {
+  const frame = sample.toVideoFrame();
+  try {
+    return new VideoFrame(frame, {alpha: 'discard'});
+  } finally {
+    frame.close();
+  }
+}
+
 export class WebCodecsFrameSource implements FrameSource {
   private readonly packets: EncodedPacketSink;
-  private readonly buffers = {
-    planes: new ArrayBuffer(0),
-    chroma: new ArrayBuffer(0),
-  };
+  private readonly planeReader = new PlaneReader();
   private samples: AsyncGenerator<VideoSample, void> | null = null;
   private current: {timestamp: number; frame: SourceFrame} | null = null;
 
@@ -101,7 +109,8 @@ export class WebCodecsFrameSource implements FrameSource {
   }
 
   private async convertSample(sample: VideoSample): Promise<SourceFrame> {
-    const videoFrame = sample.format === 'I420' ? null : sample.toVideoFrame();
+    const videoFrame =
+      sample.format === 'I420' ? null : createOpaqueFrame(sample);
     try {
       const frame = videoFrame
         ? createBitmapFrame(
@@ -109,7 +118,11 @@ export class WebCodecsFrameSource implements FrameSource {
             await createImageBitmap(videoFrame),
             this.maxSide,
           )
-        : await createYuvFrame(this.skia, sample, this.maxSide, this.buffers);
+        : createYuvFrame(
+            this.skia,
+            await this.planeReader.readPlanes(sample, this.maxSide),
+            sample.colorSpace,
+          );
       return {...frame, rotation: sample.rotation, mirrored: sample.flip};
     } finally {
       videoFrame?.close();
