@@ -7,13 +7,23 @@ import type {
 } from '@/services/ports/media';
 import {PortError} from '@/services/ports/PortError';
 import {simulation} from '../simulation';
-import {assembleParts, createMp4Output} from './assembleParts';
+import {assembleParts} from './assembleParts';
+import {encodeSound} from './encodeSound';
 import {withPortErrors} from './errors';
-import {FrameConverter} from './FrameConverter';
+import {submitToGpu} from './gpu';
+import {createMp4Output} from './mediaOutput';
+import {PixelReader} from './PixelReader';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
 const CODEC_NAMES = {h264: 'avc', hevc: 'hevc'} as const;
-const MAX_QUEUED_FRAME_COUNT = 3;
+
+/** Chromium converts RGB to the YUV range that the frame is tagged with, and by default to full range. */
+const LIMITED_BT709: VideoColorSpaceInit = {
+  primaries: 'bt709',
+  transfer: 'bt709',
+  matrix: 'rgb',
+  fullRange: false,
+};
 
 function supportsFormat({
   codec,
@@ -44,22 +54,30 @@ async function openPart(
   output.addVideoTrack(source, {frameRate: fps});
   await output.start();
 
-  const converter = new FrameConverter();
-  /** Each resolves once its frame, and every frame before it, is in the encoder. */
-  const queuedFrames: Promise<void>[] = [];
+  const reader = new PixelReader();
+  let pendingDraw: Promise<void> | undefined;
+  let pendingFrame: {surface: SkSurface; indexInPart: number} | undefined;
 
-  async function encodeFrame(
-    surface: SkSurface,
-    indexInPart: number,
-  ): Promise<void> {
-    const [frame] = await Promise.all([
-      converter.convertSurface(surface),
-      queuedFrames.at(-1),
-    ]);
-    const sample = new VideoSample(frame, {
-      timestamp: indexInPart / fps,
-      duration: 1 / fps,
-    });
+  async function encodePendingFrame(nextSurface?: SkSurface): Promise<void> {
+    if (!pendingFrame) {
+      return;
+    }
+    await pendingDraw;
+    reader.readSurface(pendingFrame.surface);
+    // A readback waits for all that was submitted before it, so the next frame is submitted only now.
+    if (nextSurface) {
+      pendingDraw = submitToGpu(nextSurface);
+    }
+    const sample = new VideoSample(
+      new VideoFrame(reader.getBytes(), {
+        format: 'RGBX',
+        codedWidth: width,
+        codedHeight: height,
+        colorSpace: LIMITED_BT709,
+        timestamp: 0,
+      }),
+      {timestamp: pendingFrame.indexInPart / fps, duration: 1 / fps},
+    );
     await source.add(sample).finally(() => sample.close());
   }
 
@@ -71,23 +89,17 @@ async function openPart(
           'the encoder is unavailable in the background',
         );
       }
-      const queued = encodeFrame(surface, indexInPart);
-      // A failure is reported by the call that waits for this frame.
-      queued.catch(() => undefined);
-      queuedFrames.push(queued);
-      if (queuedFrames.length > MAX_QUEUED_FRAME_COUNT) {
-        await queuedFrames.shift();
-      }
+      await encodePendingFrame(surface);
+      pendingFrame = {surface, indexInPart};
       await yieldToEventLoop();
     },
     async finish() {
-      await queuedFrames.at(-1);
-      converter.dispose();
+      await encodePendingFrame();
+      reader.dispose();
       await output.finalize();
     },
     async abort() {
-      await Promise.allSettled(queuedFrames);
-      converter.dispose();
+      reader.dispose();
       await output.cancel().catch(() => undefined);
     },
   });
@@ -96,5 +108,6 @@ async function openPart(
 export const encoder = withPortErrors<EncoderPort>({
   supportsFormat,
   openPart,
+  encodeSound,
   assembleParts,
 });

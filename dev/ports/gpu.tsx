@@ -18,6 +18,22 @@ const CANVAS_STYLE: CSSProperties = {
   pointerEvents: 'none',
 };
 
+const FENCE_POLL_MS = 1;
+
+const webGlCanvas = new OffscreenCanvas(1, 1);
+
+/** Has the GPU draw `surface`, and resolves once it has. Meanwhile other tasks can run. */
+export async function submitToGpu(surface: SkSurface): Promise<void> {
+  const gl = webGlCanvas.getContext('webgl2')!;
+  surface.flush();
+  const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0)!;
+  gl.flush();
+  while (gl.getSyncParameter(fence, gl.SYNC_STATUS) === gl.UNSIGNALED) {
+    await yieldToEventLoop(FENCE_POLL_MS);
+  }
+  gl.deleteSync(fence);
+}
+
 /** Returns once `surface` has been drawn, which a readback must wait for. */
 export function waitForGpu(surface: SkSurface): void {
   surface.getCanvas().readPixels(0, 0, {
@@ -75,7 +91,7 @@ function createViewport(): Viewport {
 export async function createGpu(): Promise<GpuPort> {
   await LoadSkiaWeb({locateFile: () => canvasKitWasmUrl});
   const context = CanvasKit.MakeWebGLContext(
-    CanvasKit.GetWebGLContext(new OffscreenCanvas(1, 1)),
+    CanvasKit.GetWebGLContext(webGlCanvas),
   );
   if (!context) {
     throw new PortError('failed', 'WebGL 2 is unavailable');

@@ -1,4 +1,9 @@
-import {appendFileSync, readFileSync, writeFileSync} from 'node:fs';
+import {
+  appendFileSync,
+  copyFileSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import {samplePixel} from '../helpers/pixels';
 import {readSurface} from '../helpers/skia';
 
@@ -8,18 +13,29 @@ export class FakeEncoder {
 
   async openPart(path) {
     writeFileSync(path, '');
-    return {
-      addFrame: async surface =>
+    // A surface is read as late as the port allows, so a caller that reuses it too soon is found out.
+    let pendingSurface;
+    async function replacePendingSurface(surface) {
+      if (pendingSurface) {
         appendFileSync(
           path,
-          `${JSON.stringify(samplePixel(readSurface(surface)))}\n`,
-        ),
-      finish: async () => undefined,
+          `${JSON.stringify(samplePixel(readSurface(pendingSurface)))}\n`,
+        );
+      }
+      pendingSurface = surface;
+    }
+    return {
+      addFrame: replacePendingSurface,
+      finish: () => replacePendingSurface(undefined),
       abort: async () => undefined,
     };
   }
 
-  async assembleParts(partPaths, _pcmPath, outputPath) {
+  async encodeSound(pcmPath, soundPath) {
+    copyFileSync(pcmPath, soundPath);
+  }
+
+  async assembleParts(partPaths, _soundPath, outputPath) {
     writeFileSync(
       outputPath,
       partPaths.map(path => readFileSync(path, 'utf8')).join(''),

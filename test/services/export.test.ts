@@ -1,7 +1,9 @@
 import {beforeEach, expect, test} from '@jest/globals';
+import {writeFileSync} from 'node:fs';
+import {buildShape} from '../compositing/builders';
 import {readEncodedColors} from '../fakes/FakeEncoder';
 import {listFilesRecursively} from '../fakes/nodeFiles';
-import {buildClip, buildProject} from '../helpers/films';
+import {buildClip, buildKeyframes, buildProject} from '../helpers/films';
 import {RED} from '../helpers/pixels';
 import {createTestApp} from '../helpers/testApp';
 
@@ -16,9 +18,13 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-function startExport(options = {}, onEvent = () => undefined) {
+function startExport(
+  options = {},
+  onEvent = () => undefined,
+  project = PROJECT,
+) {
   return app.exporter.start(
-    PROJECT,
+    project,
     {resolution: 720, fps: 30, codec: 'h264', destination: 'share', ...options},
     onEvent,
   );
@@ -28,6 +34,40 @@ test('the export rate sets the frame count', async () => {
   expect(readEncodedColors((await startExport({fps: 60}).result).path)).toEqual(
     Array(6).fill(RED),
   );
+});
+
+test('each frame reaches the encoder once, in order', async () => {
+  const keyframes = buildKeyframes('opacity', {0: 0, 5: 1});
+  const project = buildProject([
+    buildShape('a', {}, {frameCount: 5, keyframes}),
+  ]);
+  const {path} = await startExport({}, undefined, project).result;
+  expect(readEncodedColors(path).map(([red]) => red)).toEqual([
+    0, 51, 102, 153, 204,
+  ]);
+});
+
+test('the sound is encoded while the picture is still being written', async () => {
+  const {encoder} = app.ports;
+  const asset = {...(await app.importFile('quad.png')), type: 'sound'};
+  app.ports.audio = {
+    extractPcm: async (_path, pcmPath) =>
+      writeFileSync(pcmPath, Buffer.alloc(400)),
+  };
+  const encodingSound = new Promise(resolve => {
+    encoder.encodeSound = async () => resolve();
+  });
+  const openPart = encoder.openPart.bind(encoder);
+  encoder.openPart = async path => {
+    const writer = await openPart(path);
+    return {...writer, finish: () => encodingSound.then(writer.finish)};
+  };
+  const project = buildProject(
+    [buildClip('a', {kind: 'sound', assetId: asset.id, frameCount: 3})],
+    {assets: [asset]},
+  );
+  const {path} = await startExport({}, undefined, project).result;
+  expect(readEncodedColors(path)).toHaveLength(3);
 });
 
 test('the file is named after the film', async () => {

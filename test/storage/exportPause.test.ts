@@ -83,8 +83,8 @@ test('a sound whose decoder dies in the background is decoded again', async () =
       }),
   };
   let mixByteCount;
-  app.ports.encoder.assembleParts = async (_partPaths, pcmPath) => {
-    mixByteCount = statSync(pcmPath).size;
+  app.ports.encoder.assembleParts = async (_partPaths, soundPath) => {
+    mixByteCount = statSync(soundPath).size;
   };
   const project = buildProject(
     [buildClip('a', {kind: 'sound', assetId: asset.id, frameCount: 3})],

@@ -35,10 +35,11 @@ async function writePart(
   frames: ((canvas: SkCanvas) => void)[],
 ): Promise<string> {
   const writer = await encoder.openPart(path, format);
-  const surface = gpu.createSurface(format);
+  const surfaces = [gpu.createSurface(format), gpu.createSurface(format)];
   try {
-    const canvas = surface.getCanvas();
     for (const [index, drawFrame] of frames.entries()) {
+      const surface = surfaces[index % 2];
+      const canvas = surface.getCanvas();
       canvas.save();
       canvas.scale(format.width, format.height);
       drawFrame(canvas);
@@ -51,7 +52,7 @@ async function writePart(
     await writer.abort();
     throw error;
   } finally {
-    surface.dispose();
+    surfaces.forEach(surface => surface.dispose());
   }
 }
 
@@ -70,14 +71,27 @@ function writeCounterPart(
   );
 }
 
+async function encodeClicks(
+  context: ContractContext,
+  signal = new AbortController().signal,
+): Promise<string> {
+  const pcmPath = await extractPcmFile(
+    context,
+    await context.loadFixture('click.wav'),
+  );
+  const soundPath = `${context.directory}/sound`;
+  await context.encoder.encodeSound(pcmPath, soundPath, signal);
+  return soundPath;
+}
+
 async function assembleFilm(
   {encoder, directory}: ContractContext,
   partPaths: string[],
-  pcmPath: string | null = null,
+  soundPath: string | null = null,
   signal = new AbortController().signal,
 ): Promise<string> {
   const outputPath = `${directory}/My film 100%.mp4`;
-  await encoder.assembleParts(partPaths, pcmPath, outputPath, signal);
+  await encoder.assembleParts(partPaths, soundPath, outputPath, signal);
   return outputPath;
 }
 
@@ -146,14 +160,10 @@ export const encoderSuite: ContractSuite = {
   },
 
   async 'the sound is not late, and keeps its first click'(context) {
-    const pcmPath = await extractPcmFile(
-      context,
-      await context.loadFixture('click.wav'),
-    );
     const path = await assembleFilm(
       context,
       [await writeCounterPart(context, 0, 4 * FORMAT.fps)],
-      pcmPath,
+      await encodeClicks(context),
     );
     assertNear(await extractOnsetsMs(context, path), CLICK_TIMES_MS, 5);
   },
@@ -168,6 +178,13 @@ export const encoderSuite: ContractSuite = {
     assertEqual(
       await readCounters(context, await writeCounterPart(context, 3, 1), [0]),
       [3],
+    );
+  },
+
+  async 'an aborted signal cancels encoding the sound'(context) {
+    await assertRejects(
+      encodeClicks(context, createAbortedSignal()),
+      'cancelled',
     );
   },
 

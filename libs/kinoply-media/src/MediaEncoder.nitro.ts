@@ -31,13 +31,15 @@ export interface PartAssembler extends HybridObject<{
   ios: 'swift';
   android: 'kotlin';
 }> {
-  /** Joins the parts without re-encoding, and adds the PCM file as AAC. */
+  /** Encodes the PCM file as AAC, for `assembleParts`. Replaces any file at `soundPath`. */
+  encodeSound(pcmPath: string, soundPath: string): Promise<void>;
+  /** Joins the parts and the sound without re-encoding. */
   assembleParts(
     partPaths: string[],
     outputPath: string,
-    pcmPath?: string,
+    soundPath?: string,
   ): Promise<void>;
-  /** Makes `assembleParts` reject with the code `cancelled`. */
+  /** Makes the running call reject with the code `cancelled`. */
   cancel(): void;
 }
 

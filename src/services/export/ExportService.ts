@@ -135,13 +135,13 @@ export class ExportService implements Exporter {
     onEvent({type: 'started', format});
 
     const frameCount = getExportFrameCount(project, format.fps);
-    // Sound is mixed while the picture encodes.
-    const pendingPcmPath = this.mixSound(
+    // The sound is mixed and encoded alongside the picture.
+    const pendingSoundPath = this.encodeSound(
       run,
       framesToMs(frameCount, format.fps),
       workDirectory,
     );
-    pendingPcmPath.catch(run.abortWithError);
+    pendingSoundPath.catch(run.abortWithError);
     try {
       let isJoined = false;
       while (!isJoined) {
@@ -149,7 +149,7 @@ export class ExportService implements Exporter {
         isJoined = await this.joinParts(
           run,
           partPaths,
-          await pendingPcmPath,
+          await pendingSoundPath,
           path,
         );
       }
@@ -157,7 +157,7 @@ export class ExportService implements Exporter {
       if (!hasErrorCode(error, 'unsupportedFormat')) {
         run.abortWithError(error);
       }
-      await Promise.allSettled([pendingPcmPath]);
+      await Promise.allSettled([pendingSoundPath]);
       throw error;
     }
     throwIfCancelled(signal);
@@ -165,14 +165,15 @@ export class ExportService implements Exporter {
     return {path, format, frameCount};
   }
 
-  /** Returns the path of the mix, or null for a film with no sound. */
-  private mixSound(
+  /** Returns the path of the encoded mix, or null for a film with no sound. */
+  private encodeSound(
     {project, signal}: ExportRun,
     durationMs: number,
     directory: string,
   ): Promise<string | null> {
-    const {files, appState} = this.ports;
+    const {files, encoder, appState} = this.ports;
     const pcmPath = `${directory}/mix.pcm`;
+    const soundPath = `${directory}/mix.encoded`;
     return runInForeground(appState, signal, async () => {
       await files.removePath(pcmPath);
       const hasSound = await this.sound.writeMix(
@@ -181,7 +182,11 @@ export class ExportService implements Exporter {
         pcmPath,
         signal,
       );
-      return hasSound ? pcmPath : null;
+      if (!hasSound) {
+        return null;
+      }
+      await encoder.encodeSound(pcmPath, soundPath, signal);
+      return soundPath;
     });
   }
 
@@ -212,14 +217,16 @@ export class ExportService implements Exporter {
   private async joinParts(
     {signal}: ExportRun,
     partPaths: string[],
-    pcmPath: string | null,
+    soundPath: string | null,
     outputPath: string,
   ): Promise<boolean> {
     const {files, encoder, appState} = this.ports;
     try {
       await runInForeground(appState, signal, async () => {
         await files.removePath(outputPath);
-        await encoder.assembleParts(partPaths, pcmPath, outputPath, signal);
+        await (partPaths.length === 1 && soundPath === null
+          ? files.moveFile(partPaths[0], outputPath)
+          : encoder.assembleParts(partPaths, soundPath, outputPath, signal));
       });
       return true;
     } catch (error) {

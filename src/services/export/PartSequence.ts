@@ -8,6 +8,9 @@ import type {Ports} from '@/services/ports/Ports';
 import type {Renderer} from '@/services/render/Renderer';
 import {getExportFrameCount} from './exportFormat';
 
+/** One is drawn on while the encoder reads the other. */
+const SURFACE_COUNT = 2;
+
 /** Encodes a film's picture as consecutive files. Leaving the foreground ends the current one. */
 export class PartSequence {
   private readonly frameCount: number;
@@ -41,12 +44,13 @@ export class PartSequence {
     const path = `${this.directory}/${this.paths.length}.mp4`;
     await removeTemporaryPath(files, path);
     const writer = await encoder.openPart(path, format);
-    let surface: SkSurface | undefined;
+    const surfaces: SkSurface[] = [];
     try {
-      surface = gpu.createSurface(format);
       let frame = firstFrame;
       do {
         throwIfCancelled(signal);
+        const surface = (surfaces[frame % SURFACE_COUNT] ??=
+          gpu.createSurface(format));
         await this.renderer.render(
           this.project,
           framesToMs(frame, format.fps),
@@ -64,7 +68,7 @@ export class PartSequence {
       await writer.abort();
       throw error;
     } finally {
-      surface?.dispose();
+      surfaces.forEach(surface => surface.dispose());
       await this.renderer.closeDecoders();
     }
   }

@@ -67,7 +67,10 @@ export class Renderer {
     this.scrubCache = new ScrubCache(decoder, createCopy);
   }
 
-  /** Draws the film at `timeMs` over the whole of `surface`, whose size sets the resolution. */
+  /**
+   * Draws the film at `timeMs` over the whole of `surface`, whose size sets the resolution.
+   * The consumer of the surface flushes it.
+   */
   render(
     project: Project,
     timeMs: number,
@@ -137,7 +140,6 @@ export class Renderer {
         throw new UnusableMediaError(missing.asset);
       }
       drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
-      surface.flush();
     } finally {
       frames.forEach(frame => frame.release());
       this.scrubCache.trimToBudget();

@@ -14,6 +14,7 @@ namespace margelo::nitro::kinoplymedia {
     HybridObject::loadHybridMethods();
     // load custom methods/properties
     registerHybrids(this, [](Prototype& prototype) {
+      prototype.registerHybridMethod("encodeSound", &HybridPartAssemblerSpec::encodeSound);
       prototype.registerHybridMethod("assembleParts", &HybridPartAssemblerSpec::assembleParts);
       prototype.registerHybridMethod("cancel", &HybridPartAssemblerSpec::cancel);
     });

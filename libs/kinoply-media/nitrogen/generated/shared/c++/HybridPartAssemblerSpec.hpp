@@ -51,7 +51,8 @@ namespace margelo::nitro::kinoplymedia {
 
     public:
       // Methods
-      virtual std::shared_ptr<Promise<void>> assembleParts(const std::vector<std::string>& partPaths, const std::string& outputPath, const std::optional<std::string>& pcmPath) = 0;
+      virtual std::shared_ptr<Promise<void>> encodeSound(const std::string& pcmPath, const std::string& soundPath) = 0;
+      virtual std::shared_ptr<Promise<void>> assembleParts(const std::vector<std::string>& partPaths, const std::string& outputPath, const std::optional<std::string>& soundPath) = 0;
       virtual void cancel() = 0;
 
     protected:
