@@ -77,3 +77,11 @@ export const BLEND_FORMULAS = {
   luminosity: (backdrop, source) =>
     setLuminosity(backdrop, getLuminosity(source)),
 };
+
+/** Colours are from 0 to 255. */
+export function blendColors(blendMode, backdrop, source) {
+  const normalize = color => color.map(value => value / 255);
+  return BLEND_FORMULAS[blendMode](normalize(backdrop), normalize(source)).map(
+    value => value * 255,
+  );
+}

@@ -1,5 +1,6 @@
 import {cameraCases} from './cameraCases';
 import {colorCases} from './colorCases';
+import {fusionCases} from './fusionCases';
 import {maskCases} from './maskCases';
 
 /**
@@ -10,4 +11,5 @@ export const CASES_BY_GROUP = {
   'grades, blends and blur': colorCases,
   'masks and shapes': maskCases,
   camera: cameraCases,
+  'fused layers': fusionCases,
 };

@@ -7,7 +7,7 @@ import {
   getPixel,
   samplePixel,
 } from '../helpers/pixels';
-import {BLEND_FORMULAS} from './blendFormulas';
+import {BLEND_FORMULAS, blendColors} from './blendFormulas';
 import {
   applyExposure,
   assertNear,
@@ -30,13 +30,6 @@ async function gradeColor({renderImage}, color, values) {
       0,
       36,
     ),
-  );
-}
-
-function blendColors(blendMode, backdrop, source) {
-  const normalize = color => color.map(value => value / 255);
-  return BLEND_FORMULAS[blendMode](normalize(backdrop), normalize(source)).map(
-    value => value * 255,
   );
 }
 

@@ -71,3 +71,11 @@ test('a blurred still that does not move is blurred once', async () => {
   await listPassSizes(layers);
   expect(await listPassSizes(layers)).toEqual([]);
 });
+
+test('an adjustment layer over a full-frame picture costs no offscreen pass', async () => {
+  const layers = [
+    buildClip('a', {assetId: quad.id, scale: 2}),
+    buildClip('b', {kind: 'adjustment', grade: buildGrade({contrast: 30})}),
+  ];
+  expect(await listPassSizes(layers)).toEqual([]);
+});

@@ -6,6 +6,15 @@ import {applyGrade} from './effects/grade';
 import {BlendMode} from './skiaEnums';
 import type {DrawContext, PlannedLayer} from './types';
 
+/** Whether none of the unadjusted picture shows through an adjustment layer. */
+export function replacesBackdrop({opacity, mask, clip}: PlannedLayer): boolean {
+  return (
+    opacity === 1 &&
+    !mask &&
+    toSkiaBlendMode(clip.blendMode) === BlendMode.SrcOver
+  );
+}
+
 /** Replaces the canvas with `backdrop`, the picture of all lanes below, under an adjustment layer. */
 export function drawAdjustment(
   canvas: SkCanvas,
@@ -24,7 +33,7 @@ export function drawAdjustment(
           fillWithShader(offscreen, graded, resources),
         );
 
-  if (layer.opacity === 1 && !layer.mask && blendMode === BlendMode.SrcOver) {
+  if (replacesBackdrop(layer)) {
     fillWithShader(canvas, shader, resources);
   } else {
     fillWithShader(canvas, backdrop, resources);

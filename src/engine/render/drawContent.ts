@@ -10,7 +10,8 @@ import {intersectRects, type Rect} from '@/engine/geometry/rect';
 import {isNearlyInteger} from '@/utils/math';
 import {createShaderPaint} from './effects/blend';
 import {applyGrade} from './effects/grade';
-import type {BlendMode} from './skiaEnums';
+import {transformShader} from './shaders';
+import {BlendMode} from './skiaEnums';
 import type {
   DrawContext,
   LayerPainter,
@@ -34,6 +35,7 @@ interface ShadedRect {
   shader: SkShader;
   bounds: Rect;
   matrix: Matrix3;
+  isOpaque: boolean;
 }
 
 /** From the layer's plane to output pixels. */
@@ -98,16 +100,18 @@ function shadeFrame(
   const bounds = toFramePixels && projectBounds(layerBounds, toFramePixels);
   const source = isDirect ? chooseFrameShader(frame, matrix) : frame.shader;
   return (
+    toFramePixels &&
     bounds && {
       shader: applyGrade(
         source,
         layer.clip.grade,
         layerBounds,
         context.resources,
-        toLayerPlane,
+        toFramePixels,
       ),
       bounds,
       matrix,
+      isOpaque: layer.asset?.type === 'video',
     }
   );
 }
@@ -115,7 +119,7 @@ function shadeFrame(
 function shadeLayer(
   layer: PlannedLayer,
   painter: ShaderPainter,
-  {isDirect, wrapShader}: ContentStyle,
+  {isDirect, wrapShader}: Pick<ContentStyle, 'isDirect' | 'wrapShader'>,
   context: DrawContext,
 ): ShadedRect | null {
   const contentBounds = painter.getContentBounds(layer, context);
@@ -133,23 +137,43 @@ function shadeLayer(
     shader: wrapShader?.(graded) ?? graded,
     bounds: getInkBounds(layer, painter, context),
     matrix: getOutputMatrix(layer, context),
+    isOpaque: false,
   };
+}
+
+/** The graded layer as a shader in output pixels. It has no edges, so it suits a layer that covers the output. */
+export function createOutputShader(
+  layer: PlannedLayer,
+  painter: ShaderPainter,
+  context: DrawContext,
+): SkShader | undefined {
+  const shaded = shadeLayer(layer, painter, {isDirect: true}, context);
+  return shaded
+    ? transformShader(shaded.shader, shaded.matrix, context.resources)
+    : undefined;
 }
 
 function drawShadedRect(
   canvas: SkCanvas,
-  {shader, bounds, matrix}: ShadedRect,
-  style: ContentStyle,
+  {shader, bounds, matrix, isOpaque}: ShadedRect,
+  {opacity, blendMode, isDirect}: ContentStyle,
   context: DrawContext,
 ): void {
+  const hasHardEdges =
+    isDirect && hasPixelAlignedEdges(bounds, matrix, context);
+  // Without blending, a GPU need not read what is below, and can skip drawing it.
+  const replacesPixels =
+    hasHardEdges &&
+    isOpaque &&
+    opacity === 1 &&
+    blendMode === BlendMode.SrcOver;
   const paint = createShaderPaint(
     shader,
-    style.opacity,
-    style.blendMode,
+    opacity,
+    replacesPixels ? BlendMode.Src : blendMode,
     context.resources,
   );
-  // With no edge to smooth, Skia writes an opaque picture without reading what is below it.
-  if (style.isDirect && hasPixelAlignedEdges(bounds, matrix, context)) {
+  if (hasHardEdges) {
     paint.setAntiAlias(false);
   }
   canvas.concat(matrix);

@@ -5,6 +5,8 @@ import type {Size} from '@/engine/geometry/rect';
 import {drawAdjustment} from './drawAdjustment';
 import {drawLayer} from './drawLayer';
 import {drawMixedBlendTransition, drawTransition} from './drawTransition';
+import {drawFused} from './fusion/drawFused';
+import {planFusion} from './fusion/planFusion';
 import type {RenderResources} from './RenderResources';
 import {captureOffscreen, type OffscreenCapture} from './shaders';
 import type {DrawContext, FramePlan, PlannedItem, SourceFrame} from './types';
@@ -72,13 +74,20 @@ export function drawFrame(
     ),
     sourceFrames,
   };
+  const background = resources.skia.Color(
+    project.background.slice(0, RGB_HEX_LENGTH),
+  );
+  const fusionSteps = planFusion(items, context);
   /** The picture of the previous stage, which the first item of the next one replaces. */
   let backdrop: OffscreenCapture | undefined;
 
   function drawStage(target: SkCanvas, stage: PlannedItem[]): void {
-    target.clear(
-      resources.skia.Color(project.background.slice(0, RGB_HEX_LENGTH)),
-    );
+    target.clear(background);
+    if (!backdrop && fusionSteps.length > 0) {
+      resources.runInScope(() =>
+        drawFused(target, fusionSteps, background, context),
+      );
+    }
     stage.forEach((item, index) =>
       resources.runInScope(() =>
         drawItem(
@@ -91,7 +100,7 @@ export function drawFrame(
     );
   }
 
-  const stages = splitIntoStages(items);
+  const stages = splitIntoStages(items.slice(fusionSteps.length));
   const saveCount = canvas.save();
   try {
     for (const stage of stages.slice(0, -1)) {

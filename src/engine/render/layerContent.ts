@@ -87,8 +87,8 @@ export function renderContent(
   const {resources} = context;
   const sigma = getBlurSigma(layer.blur, context.outputScale);
   const bounds = getRegionBounds(layer, painter, sigma, context);
-  const toLayerPlane = invertMatrix3(getOutputMatrix(layer, context));
-  if (!bounds || !toLayerPlane) {
+  const outputMatrix = getOutputMatrix(layer, context);
+  if (!bounds || !invertMatrix3(outputMatrix)) {
     return null;
   }
   const drawPlain = (canvas: SkCanvas): void =>
@@ -111,7 +111,7 @@ export function renderContent(
     layer.clip.grade,
     painter.getContentBounds(layer, context),
     resources,
-    toLayerPlane,
+    outputMatrix,
   );
   const drawGraded = (canvas: SkCanvas): void =>
     fillWithShader(canvas, graded, resources);

@@ -1,5 +1,5 @@
-import {invertMatrix3, transformPoint} from '@/engine/geometry/matrix3';
-import {NEAR_PLANE_W} from '@/engine/geometry/projectBounds';
+import {coversRect, facesLens} from '@/engine/geometry/coversRect';
+import {transformPoint} from '@/engine/geometry/matrix3';
 import {
   createCenteredRect,
   getBoundingBox,
@@ -12,19 +12,13 @@ import {isNeutralGrade} from './effects/grade';
 import {getMediaPlacement} from './mediaPlacement';
 import type {PlannedItem, PlannedLayer} from './types';
 
-const COVERAGE_TOLERANCE_PX = 0.01;
-
 /** An unblurred picture that faces the camera, whose outline is exactly its transformed bounds. */
 function isSharpMediaLayer(item: PlannedItem): item is PlannedLayer {
-  if (item.type !== 'layer' || item.clip.kind !== 'media') {
-    return false;
-  }
-  const {matrix} = item;
   return (
+    item.type === 'layer' &&
+    item.clip.kind === 'media' &&
     item.blur === 0 &&
-    matrix[6] === 0 &&
-    matrix[7] === 0 &&
-    matrix[8] > NEAR_PLANE_W
+    facesLens(item.matrix)
   );
 }
 
@@ -47,10 +41,17 @@ function hasNoEffect(item: PlannedItem): boolean {
 }
 
 /** Only video is known to be opaque: a still may have alpha. */
-function isOpaque({asset, opacity, clip, mask}: PlannedLayer): boolean {
+export function isOpaque({
+  asset,
+  opacity,
+  blur,
+  clip,
+  mask,
+}: PlannedLayer): boolean {
   return (
     asset?.type === 'video' &&
     opacity === 1 &&
+    blur === 0 &&
     !mask &&
     clip.blendMode === 'normal'
   );
@@ -77,22 +78,8 @@ function coversItem(
   frameSize: Size,
 ): boolean {
   const affectedRect = getAffectedRect(item, frameSize);
-  const toOccluder = invertMatrix3(occluder.matrix);
-  if (!affectedRect || !toOccluder) {
-    return !affectedRect;
-  }
-  const {width, height} = getMediaPlacement(
-    occluder.clip,
-    occluder.asset,
-    frameSize,
-  ).bounds;
-  return getCorners(affectedRect).every(corner => {
-    const {x, y} = transformPoint(toOccluder, corner);
-    return (
-      Math.abs(x) <= width / 2 + COVERAGE_TOLERANCE_PX &&
-      Math.abs(y) <= height / 2 + COVERAGE_TOLERANCE_PX
-    );
-  });
+  const {bounds} = getMediaPlacement(occluder.clip, occluder.asset, frameSize);
+  return !affectedRect || coversRect(bounds, occluder.matrix, affectedRect);
 }
 
 /** Removes the items that are transparent or wholly covered, so that they need no decoder. */

@@ -43,30 +43,30 @@ export function createImageFrame(image: SkImage): SourceFrame {
   };
 }
 
+/** Returns a scoped instance of the SkSL `source`, transformed by `matrix`. */
+export function createEffectShader(
+  source: string,
+  uniforms: number[],
+  children: SkShader[],
+  resources: RenderResources,
+  matrix?: Matrix3,
+): SkShader {
+  const localMatrix =
+    matrix && resources.addToScope(resources.skia.Matrix(matrix));
+  return resources.addToScope(
+    resources
+      .getEffect(source)
+      .makeShaderWithChildren(uniforms, children, localMatrix),
+  );
+}
+
 /** Returns a scoped shader that shows `source` transformed by `matrix`. */
 export function transformShader(
   source: SkShader,
   matrix: Matrix3,
   resources: RenderResources,
 ): SkShader {
-  const localMatrix = resources.addToScope(resources.skia.Matrix(matrix));
-  return resources.addToScope(
-    resources
-      .getEffect(PASS_THROUGH_SKSL)
-      .makeShaderWithChildren([], [source], localMatrix),
-  );
-}
-
-/** Returns a scoped instance of the SkSL `source`. */
-export function createEffectShader(
-  source: string,
-  uniforms: number[],
-  children: SkShader[],
-  resources: RenderResources,
-): SkShader {
-  return resources.addToScope(
-    resources.getEffect(source).makeShaderWithChildren(uniforms, children),
-  );
+  return createEffectShader(PASS_THROUGH_SKSL, [], [source], resources, matrix);
 }
 
 export interface OffscreenCapture extends Disposable {

@@ -10,7 +10,7 @@ import type {RenderResources} from '@/engine/render/RenderResources';
 import {createEffectShader} from '@/engine/render/shaders';
 import {clamp} from '@/utils/math';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
-import {LINEAR_GAIN_SKSL, getLinearGainUniforms} from './linearGain';
+import {createLinearGain} from './linearGain';
 
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 export const LUMA_SKSL = `float3(${LUMA_WEIGHTS.join(', ')})`;
@@ -24,7 +24,7 @@ const STAGES: {keys: (keyof Grade)[]; sksl: string}[] = [
   {
     keys: ['exposure', 'temperature', 'tint'],
     sksl: `
-  color = saturate(applyLinearGain(color));`,
+  color = min(applyLinearGain(color), 1.0);`,
   },
   {
     // Scales by a function of luma, which keeps hue. The coefficients keep the tone curve monotonic.
@@ -51,10 +51,13 @@ const STAGES: {keys: (keyof Grade)[]; sksl: string}[] = [
   {
     keys: ['vignette'],
     sksl: `
-  float3 unit = float3(point, 1.0) * toUnitBox;
-  color *= 1.0 - 0.9 * vignette * smoothstep(0.4, 1.45, length(unit.xy / unit.z));`,
+  color *= 1.0 - 0.9 * vignette * float(falloff.eval(point).a);`,
   },
 ];
+
+/** A shader of its own, so that its coordinates are transformed per vertex and not per pixel. */
+const VIGNETTE_FALLOFF_SKSL = `
+half4 main(float2 point) { return half4(smoothstep(0.4, 1.45, length(point))); }`;
 
 interface GradeProgram {
   source: string;
@@ -91,24 +94,24 @@ const getGradeProgram = memoizeByIdentity(
     }
     const getAmount = (key: keyof Grade): number =>
       clamp(grade[key] / 100, -1, 1);
+    const gain = createLinearGain(
+      getChannelGains(
+        getAmount('exposure'),
+        getAmount('temperature'),
+        getAmount('tint'),
+      ),
+    );
     return {
       source: `
-uniform shader source;${LINEAR_GAIN_SKSL}
+uniform shader source${grade.vignette === 0 ? '' : ', falloff'};${gain.source}
 uniform float highlights, shadows, contrast, saturation, vignette;
-uniform float3x3 toUnitBox;
 half4 main(float2 point) {
   float4 texel = source.eval(point);
   float3 color = texel.rgb / max(texel.a, 0.0001);${stages.map(stage => stage.sksl).join('')}
   return half4(color * texel.a, texel.a);
 }`,
       uniforms: [
-        ...getLinearGainUniforms(
-          getChannelGains(
-            getAmount('exposure'),
-            getAmount('temperature'),
-            getAmount('tint'),
-          ),
-        ),
+        ...gain.uniforms,
         ...(['highlights', 'shadows', 'contrast', 'saturation'] as const).map(
           getAmount,
         ),
@@ -122,37 +125,50 @@ export function isNeutralGrade(grade: Grade): boolean {
   return getGradeProgram(grade) === null;
 }
 
+function createVignetteFalloff(
+  {x, y, width, height}: Rect,
+  boundsMatrix: Matrix3 | undefined,
+  resources: RenderResources,
+): SkShader {
+  const fromUnitBox = createPlacementMatrix(
+    x + width / 2,
+    y + height / 2,
+    Math.max(width, 1) / 2,
+    Math.max(height, 1) / 2,
+    0,
+  );
+  return createEffectShader(
+    VIGNETTE_FALLOFF_SKSL,
+    [],
+    [],
+    resources,
+    boundsMatrix ? multiplyMatrix3(boundsMatrix, fromUnitBox) : fromUnitBox,
+  );
+}
+
 /**
- * Grades `source` in one shader. The vignette fits `bounds`; `toBoundsSpace` maps
- * the shader's coordinates to those of `bounds` where they differ.
+ * Grades `source` in one shader. The vignette fits `bounds`; `boundsMatrix` maps
+ * their coordinates to the shader's where the two differ.
  */
 export function applyGrade(
   source: SkShader,
   grade: Grade,
   bounds: Rect,
   resources: RenderResources,
-  toBoundsSpace?: Matrix3,
+  boundsMatrix?: Matrix3,
 ): SkShader {
   const program = getGradeProgram(grade);
   if (!program) {
     return source;
   }
-  const scaleX = 2 / Math.max(bounds.width, 1);
-  const scaleY = 2 / Math.max(bounds.height, 1);
-  const toUnitBox = createPlacementMatrix(
-    -1 - bounds.x * scaleX,
-    -1 - bounds.y * scaleY,
-    scaleX,
-    scaleY,
-    0,
-  );
-  const matrix = toBoundsSpace
-    ? multiplyMatrix3(toUnitBox, toBoundsSpace)
-    : toUnitBox;
+  const children =
+    grade.vignette === 0
+      ? [source]
+      : [source, createVignetteFalloff(bounds, boundsMatrix, resources)];
   return createEffectShader(
     program.source,
-    program.uniforms.concat(matrix),
-    [source],
+    program.uniforms,
+    children,
     resources,
   );
 }

@@ -4,13 +4,16 @@
 
 const TOE_END_LINEAR = 0.0031308;
 
-/** Its uniforms are those of `getLinearGainUniforms`, in order. */
-export const LINEAR_GAIN_SKSL = `
-uniform float3 toeSlope, joinStart, joinEnd, joinSquare, joinCube, powerSlope;
+/** Declares `applyLinearGain`, with coefficients of `type`. */
+function createGainSource(type: 'float' | 'float3'): string {
+  return `
+uniform ${type} toeExcess, joinStart, joinEnd, joinSquare, joinCube, powerSlope;
 float3 applyLinearGain(float3 color) {
-  float3 t = clamp(color, joinStart, joinEnd) - joinStart;
-  return toeSlope * min(color, joinEnd) + t * t * (joinSquare + t * joinCube) + powerSlope * max(color - joinEnd, 0.0);
+  float3 low = min(color, joinEnd);
+  float3 t = max(low - joinStart, 0.0);
+  return powerSlope * color + toeExcess * low + t * t * (joinSquare + t * joinCube);
 }`;
+}
 
 function encodeSrgb(linear: number): number {
   return linear <= TOE_END_LINEAR
@@ -25,20 +28,34 @@ function getChannelCoefficients(gain: number): number[] {
   const joinEnd = encodeSrgb(joinEndLinear);
   const width = joinEnd - joinStart;
   if (width < 1e-3) {
-    return [gain, joinStart, joinEnd, 0, 0, powerSlope];
+    return [gain - powerSlope, joinStart, joinEnd, 0, 0, powerSlope];
   }
   // The Hermite cubic that has each line's value and slope at its end.
   const meanSlope =
     (encodeSrgb(joinEndLinear * gain) - joinStart * gain) / width;
   const joinSquare = (3 * meanSlope - 2 * gain - powerSlope) / width;
   const joinCube = (gain + powerSlope - 2 * meanSlope) / width ** 2;
-  return [gain, joinStart, joinEnd, joinSquare, joinCube, powerSlope];
+  return [
+    gain - powerSlope,
+    joinStart,
+    joinEnd,
+    joinSquare,
+    joinCube,
+    powerSlope,
+  ];
 }
 
-/** `gains` are for red, green and blue. */
-export function getLinearGainUniforms(gains: readonly number[]): number[] {
-  const channels = gains.map(getChannelCoefficients);
-  return channels[0].flatMap((_, index) =>
-    channels.map(coefficients => coefficients[index]),
-  );
+/** `gains` are for red, green and blue. Equal gains share their uniforms. */
+export function createLinearGain(gains: readonly number[]): {
+  source: string;
+  uniforms: number[];
+} {
+  const areEqual = gains.every(gain => gain === gains[0]);
+  const channels = gains.slice(0, areEqual ? 1 : 3).map(getChannelCoefficients);
+  return {
+    source: createGainSource(areEqual ? 'float' : 'float3'),
+    uniforms: channels[0].flatMap((_, index) =>
+      channels.map(coefficients => coefficients[index]),
+    ),
+  };
 }

@@ -1,7 +1,9 @@
 import type {SkShader} from '@shopify/react-native-skia';
 import {PROJECT_SHORT_SIDE} from '@/engine/film/frameSize';
+import {coversRect} from '@/engine/geometry/coversRect';
 import {
   createPlacementMatrix,
+  invertMatrix3,
   multiplyMatrix3,
 } from '@/engine/geometry/matrix3';
 import {createCenteredRect, type Rect} from '@/engine/geometry/rect';
@@ -27,8 +29,6 @@ const TO_FRAME_UNITS = createPlacementMatrix(
   1 / PROJECT_SHORT_SIDE,
   0,
 );
-
-const FILL_TOLERANCE_PX = 0.001;
 
 /** What `drawRect` and the paint's alpha do for a layer that is drawn directly. */
 const CLIP_TO_BOUNDS_SKSL = `
@@ -63,24 +63,6 @@ function isPlainPicture(layer: PlannedLayer): boolean {
   );
 }
 
-/** Whether `bounds`, in the plane of an upright layer at full opacity, covers the whole frame. */
-function fillsFrame(
-  {matrix, opacity}: PlannedLayer,
-  bounds: Rect,
-  {frameSize}: DrawContext,
-): boolean {
-  const [scaleX, skew, x, , scaleY, y] = matrix;
-  const spareWidth =
-    Math.abs(scaleX) * bounds.width - 2 * Math.abs(x) - frameSize.width;
-  const spareHeight =
-    Math.abs(scaleY) * bounds.height - 2 * Math.abs(y) - frameSize.height;
-  return (
-    opacity === 1 &&
-    skew === 0 &&
-    Math.min(spareWidth, spareHeight) > -FILL_TOLERANCE_PX
-  );
-}
-
 function createPictureShader(
   layer: PlannedLayer,
   isStationary: boolean,
@@ -89,7 +71,11 @@ function createPictureShader(
   const {resources, outputScale} = context;
   const bounds = mediaPainter.getContentBounds(layer, context);
   const placed = mediaPainter.findPlacedFrame?.(layer, context);
-  if (placed && fillsFrame(layer, bounds, context)) {
+  if (
+    placed &&
+    layer.opacity === 1 &&
+    coversRect(bounds, layer.matrix, createCenteredRect(context.frameSize))
+  ) {
     // Each nested transform costs a matrix product per sample, so this case uses only one.
     const source = isStationary
       ? chooseFrameShader(
@@ -102,7 +88,13 @@ function createPictureShader(
       multiplyMatrix3(layer.matrix, placed.matrix),
     );
     return transformShader(
-      applyGrade(source, layer.clip.grade, bounds, resources, placed.matrix),
+      applyGrade(
+        source,
+        layer.clip.grade,
+        bounds,
+        resources,
+        invertMatrix3(placed.matrix) ?? undefined,
+      ),
       toFrameUnits,
       resources,
     );
