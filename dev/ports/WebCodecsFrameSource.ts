@@ -5,6 +5,7 @@ import {
   type InputVideoTrack,
   type VideoSample,
 } from 'mediabunny';
+import {borrowFrame} from '@/engine/render/shaders';
 import type {SkiaApi, SourceFrame} from '@/engine/render/types';
 import type {FrameSource} from '@/services/ports/media';
 import {PortError} from '@/services/ports/PortError';
@@ -58,7 +59,7 @@ export class WebCodecsFrameSource implements FrameSource {
         this.current = {timestamp, frame};
       }
       // The source keeps the frame, because a paused or slowed clip asks for it again.
-      return {...this.current.frame, release: () => undefined};
+      return borrowFrame(this.current.frame);
     } catch (error) {
       throw new PortError(
         'unsupportedMedia',

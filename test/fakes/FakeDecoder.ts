@@ -3,7 +3,7 @@ import {createImageFrame} from '@/engine/render/shaders';
 import {PortError} from '@/services/ports/PortError';
 import {createCpuSurface} from '../helpers/skia';
 
-/** The content of a file that `FakeDecoder` plays as a video of one colour. */
+/** The content of a file that `FakeDecoder` plays as a video of one colour. With no colour, red counts its frames at 30 fps. */
 export function createFakeVideo({
   color,
   width = 320,
@@ -67,11 +67,17 @@ export class FakeDecoder {
     this.totalOpenCount++;
     this.peakOpenCount = Math.max(this.peakOpenCount, ++this.openCount);
     // Disposed on close, so drawing a frame of a closed decoder throws.
-    const shader = this.skia.Shader.MakeColor(this.skia.Color(color));
+    const shaders = [];
     return {
       getFrameAt: async sourceUs => {
         this.requestedTimesUs.push(sourceUs);
         this.liveFrameCount++;
+        const shader = this.skia.Shader.MakeColor(
+          this.skia.Color(
+            color ?? `rgb(${Math.floor((sourceUs * 30) / 1e6)},0,0)`,
+          ),
+        );
+        shaders.push(shader);
         return {
           shader,
           width,
@@ -83,7 +89,7 @@ export class FakeDecoder {
       },
       close: () => {
         this.openCount--;
-        shader.dispose();
+        shaders.forEach(shader => shader.dispose());
       },
     };
   }

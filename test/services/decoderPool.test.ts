@@ -76,6 +76,19 @@ test('every decoded frame is released', async () => {
   expect(decoder.liveFrameCount).toBe(0);
 });
 
+test('two clips that show the same frame share a decoder', async () => {
+  const assets = await importVideos(1);
+  const clips = ['a', 'b'].map(id =>
+    buildClip(id, {assetId: assets[0].id, opacity: 0.5}),
+  );
+  const image = await app.renderImage(buildProject(clips, {assets}));
+  assertColor(
+    samplePixel(image),
+    getVideoColor(0).map(value => 0.75 * value),
+  );
+  expect(decoder).toMatchObject({totalOpenCount: 1, liveFrameCount: 0});
+});
+
 test('covered videos open no decoder', async () => {
   await app.renderImage(buildStack(await importVideos(8)));
   expect(decoder.totalOpenCount).toBe(1);

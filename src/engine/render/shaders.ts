@@ -43,6 +43,11 @@ export function createImageFrame(image: SkImage): SourceFrame {
   };
 }
 
+/** The same frame for a user that does not own it: releasing it does nothing. */
+export function borrowFrame(frame: SourceFrame): SourceFrame {
+  return {...frame, release: () => undefined};
+}
+
 /** Returns a scoped instance of the SkSL `source`, transformed by `matrix`. */
 export function createEffectShader(
   source: string,

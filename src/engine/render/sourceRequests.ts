@@ -1,7 +1,7 @@
 import {getTrack} from '@/engine/film/animation';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Asset, Project} from '@/engine/film/model';
-import {findClipIndexAtOrBefore} from '@/engine/film/queries';
+import {findClipIndexAtOrBefore, locateClip} from '@/engine/film/queries';
 import {
   FRAME_EPSILON,
   framesToMs,
@@ -12,6 +12,7 @@ import {
 import {NEAR_PLANE_W} from '@/engine/geometry/projectBounds';
 import {getMediaPlacement} from './mediaPlacement';
 import {planFrame} from './planFrame';
+import {planLayer} from './planLayer';
 import {listDrawnLayers} from './plannedItems';
 import type {FramePlan, PlannedLayer} from './types';
 
@@ -100,6 +101,28 @@ export function listSourceRequests(
     }
   }
   return requests;
+}
+
+/** The source time that a clip asks for at `timeMs`; undefined after the clip and its transition. */
+export function findSourceUs(
+  project: Project,
+  clipId: string,
+  timeMs: number,
+): number | undefined {
+  const location = locateClip(project, clipId);
+  if (!location) {
+    return undefined;
+  }
+  const {lane, clip} = location;
+  const layer = planLayer(project, lane, clip, timeMs);
+  const overrunFrames = layer.clipFrame + FRAME_EPSILON - clip.frameCount;
+  const isActive =
+    overrunFrames < 0 ||
+    lane.transitions.some(
+      ({leftClipId, frameCount}) =>
+        leftClipId === clipId && overrunFrames < frameCount,
+    );
+  return isActive ? getSourceUs(layer, project.fps) : undefined;
 }
 
 function findNextCutFrame(project: Project, frame: number): number {

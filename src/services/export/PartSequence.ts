@@ -55,7 +55,7 @@ export class PartSequence {
           this.project,
           framesToMs(frame, format.fps),
           surface,
-          {looksAhead: true, rejectsUnusableMedia: true},
+          {looksAhead: true, fps: format.fps, rejectsUnusableMedia: true},
         );
         await writer.addFrame(surface, frame - firstFrame);
         frame++;

@@ -1,55 +1,60 @@
+import {borrowFrame} from '@/engine/render/shaders';
 import type {SourceFrame} from '@/engine/render/types';
 import type {DecoderPort} from '@/services/ports/media';
 import {DecoderLease, type FrameRequest} from './DecoderLease';
+import {SharedDecoder, type PredictSourceUs} from './SharedDecoder';
+
+function isSameFrame(a: FrameRequest, b: FrameRequest): boolean {
+  return (
+    a.path === b.path && a.sourceUs === b.sourceUs && a.maxSide === b.maxSide
+  );
+}
+
+function listDistinctRequests(requests: FrameRequest[]): FrameRequest[] {
+  return requests.filter(
+    request => requests.find(other => isSameFrame(other, request)) === request,
+  );
+}
+
+export interface DecodingPlan<Request = FrameRequest> {
+  /** The most decoders that may be open. */
+  capacity: number;
+  /** These get a decoder ahead of time, where one is free. */
+  upcomingRequests: Request[];
+  predictSourceUs?: PredictSourceUs;
+}
 
 /** Leases decoders to the visible clips and to those after the next cut. One call at a time. */
 export class DecoderPool {
   private leases: DecoderLease[] = [];
+  private readonly sharedDecoder: SharedDecoder;
 
   /** `copyFrame` returns a frame that outlives its decoder. */
   constructor(
     private readonly decoder: DecoderPort,
-    private readonly copyFrame: (frame: SourceFrame) => SourceFrame,
-  ) {}
+    copyFrame: (frame: SourceFrame) => SourceFrame,
+  ) {
+    this.sharedDecoder = new SharedDecoder(decoder, copyFrame);
+  }
 
-  /**
-   * Returns one frame per request, with at most `capacity` decoders open.
-   * The caller releases the frames before its next call.
-   */
+  /** Returns one frame per request. The caller releases them all before its next call. */
   async acquireFrames(
     requests: FrameRequest[],
-    upcomingRequests: FrameRequest[],
-    capacity: number,
+    plan: DecodingPlan,
   ): Promise<SourceFrame[]> {
-    const isOverCapacity = requests.length > capacity;
-    // Over capacity, the last slot serves the remaining requests in turn.
-    const leasedRequests = isOverCapacity
-      ? requests.slice(0, capacity - 1)
-      : [...requests, ...upcomingRequests].slice(0, capacity);
-    await this.assignLeases(leasedRequests, requests.length);
-
-    const results = await Promise.allSettled(
-      this.leases
-        .slice(0, requests.length)
-        .map((lease, index) => lease.decodeFrame(requests[index])),
+    // The smallest frames come last, because they are the cheapest to copy.
+    const distinctRequests = listDistinctRequests(requests).sort(
+      (a, b) => b.maxSide - a.maxSide,
     );
-    const frames = results.flatMap(result =>
-      result.status === 'fulfilled' ? [result.value] : [],
-    );
-    try {
-      const failure = results.find(result => result.status === 'rejected');
-      if (failure) {
-        throw failure.reason;
-      }
-      for (const request of requests.slice(frames.length)) {
-        frames.push(await this.decodeAndCopy(request));
-      }
-      return frames;
-    } catch (error) {
-      frames.forEach(frame => frame.release());
-      await this.closeDecoders();
-      throw error;
-    }
+    const frames = await this.decodeFrames(distinctRequests, plan);
+    return requests.map(request => {
+      const index = distinctRequests.findIndex(other =>
+        isSameFrame(other, request),
+      );
+      return distinctRequests[index] === request
+        ? frames[index]
+        : borrowFrame(frames[index]);
+    });
   }
 
   isWithinReach(request: FrameRequest): boolean {
@@ -57,7 +62,48 @@ export class DecoderPool {
   }
 
   async closeDecoders(): Promise<void> {
+    await Promise.all([this.closeLeases(), this.sharedDecoder.close()]);
+  }
+
+  private async closeLeases(): Promise<void> {
     await Promise.all(this.leases.splice(0).map(lease => lease.close()));
+  }
+
+  private async decodeFrames(
+    requests: FrameRequest[],
+    {capacity, upcomingRequests, predictSourceUs}: DecodingPlan,
+  ): Promise<SourceFrame[]> {
+    if (requests.length > capacity) {
+      await this.assignLeases(requests.slice(0, capacity - 1), capacity - 1);
+    } else {
+      await this.sharedDecoder.close();
+      await this.assignLeases(
+        [...requests, ...listDistinctRequests(upcomingRequests)].slice(
+          0,
+          capacity,
+        ),
+        requests.length,
+      );
+    }
+    const results = await Promise.allSettled([
+      ...this.leases
+        .slice(0, requests.length)
+        .map((lease, index) => lease.decodeFrame(requests[index])),
+      this.sharedDecoder.acquireFrames(
+        requests.slice(this.leases.length),
+        predictSourceUs,
+      ),
+    ]);
+    const frames = results.flatMap(result =>
+      result.status === 'fulfilled' ? result.value : [],
+    );
+    const failure = results.find(result => result.status === 'rejected');
+    if (failure) {
+      frames.forEach(frame => frame.release());
+      await this.closeDecoders();
+      throw failure.reason;
+    }
+    return frames;
   }
 
   /** Afterwards `leases[i]` serves `requests[i]`. Requests from `visibleCount` on are look-ahead. */
@@ -68,7 +114,7 @@ export class DecoderPool {
     const reusedLeases = requests.map(request =>
       this.takeNearestLease(request),
     );
-    await this.closeDecoders();
+    await this.closeLeases();
     this.leases = requests.map((request, index) => {
       const lease =
         reusedLeases[index] ?? new DecoderLease(this.decoder, request);
@@ -87,17 +133,5 @@ export class DecoderPool {
     return minDistance === Infinity
       ? undefined
       : this.leases.splice(distances.indexOf(minDistance), 1)[0];
-  }
-
-  private async decodeAndCopy(request: FrameRequest): Promise<SourceFrame> {
-    const lease = new DecoderLease(this.decoder, request);
-    let frame: SourceFrame | undefined;
-    try {
-      frame = await lease.decodeFrame(request);
-      return this.copyFrame(frame);
-    } finally {
-      frame?.release();
-      await lease.close();
-    }
   }
 }

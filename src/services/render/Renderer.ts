@@ -1,11 +1,13 @@
 import type {SkSurface} from '@shopify/react-native-skia';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Project} from '@/engine/film/model';
+import {framesToMs, roundToFrame} from '@/engine/film/time';
 import {drawFrame} from '@/engine/render/drawFrame';
 import {planFrame} from '@/engine/render/planFrame';
 import {listDrawnLayers} from '@/engine/render/plannedItems';
 import type {RenderResources} from '@/engine/render/RenderResources';
 import {
+  findSourceUs,
   listSourceRequests,
   listUpcomingRequests,
   type SourceRequest,
@@ -16,9 +18,10 @@ import type {DecoderPort} from '@/services/ports/media';
 import {TaskQueue} from '@/utils/TaskQueue';
 import {copyFrame} from './copyFrame';
 import type {FrameRequest} from './DecoderLease';
-import {DecoderPool} from './DecoderPool';
+import {DecoderPool, type DecodingPlan} from './DecoderPool';
 import type {FontService} from './FontService';
 import {ScrubCache} from './ScrubCache';
+import type {PredictSourceUs} from './SharedDecoder';
 import type {StillCache} from './StillCache';
 import {UnusableMediaError} from './UnusableMediaError';
 
@@ -37,8 +40,10 @@ export interface RendererDependencies {
 }
 
 export interface RenderOptions {
-  /** Prepares the sources after the next cut. For playback and export. */
+  /** Prepares the sources of the frames that follow. For playback and export. */
   looksAhead?: boolean;
+  /** The rate at which they follow. By default it is the film's. */
+  fps?: number;
   /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
   decodeScale?: number;
   decoderCapacity?: number;
@@ -50,6 +55,16 @@ export interface RenderOptions {
 
 function isVideoRequest(request: SourceRequest): boolean {
   return request.asset.type === 'video';
+}
+
+function createPredictor(
+  project: Project,
+  timeMs: number,
+  fps: number,
+): PredictSourceUs {
+  const frame = roundToFrame(timeMs, fps);
+  return ({clipId}, frameOffset) =>
+    findSourceUs(project, clipId, framesToMs(frame + frameOffset, fps));
 }
 
 /** The one render function. Each renderer has its own decoders, so consumers do not move each other's. */
@@ -123,16 +138,23 @@ export class Renderer {
     const plan = planFrame(project, timeMs);
     await fonts.loadFontsFor(listDrawnLayers(plan.items));
     const requests = listSourceRequests(plan, scale);
-    const upcoming = options.looksAhead
-      ? listUpcomingRequests(project, timeMs, scale)
-      : [];
+    const decodingPlan = options.looksAhead
+      ? {
+          capacity,
+          upcomingRequests: listUpcomingRequests(project, timeMs, scale),
+          predictSourceUs: createPredictor(
+            project,
+            timeMs,
+            options.fps ?? project.fps,
+          ),
+        }
+      : {capacity, upcomingRequests: []};
     const frames = new Map<string, SourceFrame>();
     try {
       await this.acquireFrames(
         frames,
         requests,
-        upcoming,
-        capacity,
+        decodingPlan,
         options.scrubbing,
       );
       const missing = requests.find(({clipId}) => !frames.has(clipId));
@@ -152,22 +174,20 @@ export class Renderer {
   private async acquireFrames(
     frames: Map<string, SourceFrame>,
     requests: SourceRequest[],
-    upcomingRequests: SourceRequest[],
-    capacity: number,
+    plan: DecodingPlan<SourceRequest>,
     scrubbing: RenderOptions['scrubbing'],
   ): Promise<void> {
     const {stills} = this.dependencies;
     const visible = await this.locateRequests(requests);
     const upcoming = await this.locateRequests(
-      upcomingRequests.filter(
+      plan.upcomingRequests.filter(
         ({clipId}) => !requests.some(request => request.clipId === clipId),
       ),
     );
     await this.acquireVideoFrames(
       frames,
       visible.filter(isVideoRequest),
-      upcoming.filter(isVideoRequest),
-      capacity,
+      {...plan, upcomingRequests: upcoming.filter(isVideoRequest)},
       scrubbing,
     );
     for (const request of visible) {
@@ -185,8 +205,7 @@ export class Renderer {
   private async acquireVideoFrames(
     frames: Map<string, SourceFrame>,
     visible: FrameRequest[],
-    upcoming: FrameRequest[],
-    capacity: number,
+    plan: DecodingPlan,
     scrubbing: RenderOptions['scrubbing'],
   ): Promise<void> {
     const approximated: FrameRequest[] = [];
@@ -202,16 +221,15 @@ export class Renderer {
       (nearbyFrame ? approximated : exact).push(request);
     }
     // An approximated clip keeps its decoder for the exact frame that follows.
-    const decoded = await this.decoders.acquireFrames(
-      exact,
-      [...approximated, ...upcoming],
-      capacity,
-    );
+    const decoded = await this.decoders.acquireFrames(exact, {
+      ...plan,
+      upcomingRequests: [...approximated, ...plan.upcomingRequests],
+    });
     exact.forEach((request, index) =>
       frames.set(request.clipId, decoded[index]),
     );
     this.scrubCache.followPositions(
-      scrubbing && visible.length < capacity ? visible : [],
+      scrubbing && visible.length < plan.capacity ? visible : [],
     );
   }
 

@@ -1,3 +1,4 @@
+import {borrowFrame} from '@/engine/render/shaders';
 import {BYTES_PER_PIXEL} from '@/engine/render/SurfacePool';
 import type {SourceFrame} from '@/engine/render/types';
 import type {DecoderPort} from '@/services/ports/media';
@@ -41,7 +42,7 @@ export class ScrubCache {
         this.frames.get(getSlotKey(request, slot + distance)) ??
         this.frames.get(getSlotKey(request, slot - distance));
       if (frame) {
-        return {...frame, release: () => undefined};
+        return borrowFrame(frame);
       }
     }
     return undefined;
