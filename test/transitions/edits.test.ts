@@ -3,6 +3,8 @@ import {
   applyTransitionToAllCuts,
   resizeTransition,
 } from '@/engine/edits/applyTransition';
+import {setClipSpeed} from '@/engine/edits/speed';
+import {splitClip} from '@/engine/edits/split';
 import {removeTransition} from '@/engine/edits/transitions';
 import {toggleLaneFlag} from '@/engine/edits/lanes';
 import {createDocumentStore} from '@/store/documentStore';
@@ -183,4 +185,14 @@ describe('apply to all cuts', () => {
   test('is refused on a lane with one clip', () => {
     expect(() => applyToAll(buildClips(90), 30)).toThrow(NO_CUT);
   });
+});
+
+test("a speed change keeps another cut's transition beside a short split piece", () => {
+  const project = splitClip(
+    addTransition(buildClips(90, 90, 90)),
+    'a',
+    73,
+    'piece',
+  );
+  expect(listLengths(setClipSpeed(project, 'c', 2))).toEqual([30]);
 });

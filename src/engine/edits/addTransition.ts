@@ -1,8 +1,8 @@
 import type {Clip, Lane, Project, Transition} from '@/engine/film/model';
-import {findById, locateClip} from '@/engine/film/queries';
+import {findIndexById, locateClip} from '@/engine/film/queries';
 import {FRAME_EPSILON, getEndFrame, getSourceOutMs} from '@/engine/film/time';
 import {setClipSpan} from './clipSpan';
-import {removeTransition} from './transitions';
+import {getLeftShare, removeLaneTransitions} from './transitions';
 import {assertUnlocked, updateLane} from './update';
 
 export const MIN_TRANSITION_SECONDS = 0.1;
@@ -35,77 +35,96 @@ export function areAdjacent(left: Clip, right: Clip): boolean {
   return Math.abs(right.startFrame - getEndFrame(left)) < 0.1;
 }
 
-/**
- * Puts `transition` on the plain cut between its clips, capped to what they can give.
- * Returns null when they do not meet in a cut, or are too short.
- */
-export function insertTransition(
-  project: Project,
-  transition: Transition,
-): Project | null {
-  const {fps} = project;
-  const location = locateClip(project, transition.leftClipId);
-  const right = location?.lane.clips[location.clipIndex + 1];
-  if (
-    !location ||
-    right?.id !== transition.rightClipId ||
-    !areAdjacent(location.clip, right)
-  ) {
-    return null;
-  }
-  const {clip: left, lane, clipIndex} = location;
-  assertUnlocked(lane);
-  const frameCount = Math.min(
-    transition.frameCount,
-    getMaxTransitionFrameCount(
-      getSpareFrameCount(left, fps),
-      getSpareFrameCount(right, fps),
-    ),
-  );
-  if (frameCount < getMinTransitionFrameCount(fps)) {
-    return null;
-  }
-  const startFrame = getEndFrame(left) - Math.floor(frameCount / 2);
+/** The two clips, shortened to leave `frameCount` frames around their cut. */
+function openGap(
+  left: Clip,
+  right: Clip,
+  frameCount: number,
+  fps: number,
+): [Clip, Clip] {
+  const startFrame = getEndFrame(left) - getLeftShare(frameCount);
   // A transition does not refit a text's out phase.
   const contentDurationMs =
     left.contentDurationMs ??
     (left.kind === 'text' ? getSourceOutMs(left, fps) : null);
-  const clips = lane.clips.slice();
-  clips[clipIndex] = {
-    ...setClipSpan(left, left.startFrame, startFrame, fps),
-    contentDurationMs,
-  };
-  clips[clipIndex + 1] = setClipSpan(
-    right,
-    startFrame + frameCount,
-    getEndFrame(right),
-    fps,
-  );
-  const getCutFrame = ({leftClipId}: Transition): number =>
-    findById(lane.clips, leftClipId)?.startFrame ?? 0;
-  const transitions = [...lane.transitions, {...transition, frameCount}].sort(
-    (a, b) => getCutFrame(a) - getCutFrame(b),
-  );
-  return updateLane(project, lane.id, () => ({...lane, clips, transitions}));
+  return [
+    {...setClipSpan(left, left.startFrame, startFrame, fps), contentDurationMs},
+    setClipSpan(right, startFrame + frameCount, getEndFrame(right), fps),
+  ];
 }
 
-/** Runs `retimeClips` on the lane with plain cuts, then restores each transition whose clips still allow it. */
+/**
+ * Puts each of `transitions` on the plain cut between its clips, capped to what they can give. It skips
+ * those whose clips do not meet in a cut or are too short, and returns `lane` itself when it skips all.
+ */
+export function insertLaneTransitions(
+  lane: Lane,
+  transitions: readonly Transition[],
+  fps: number,
+): Lane {
+  assertUnlocked(lane);
+  const clips = lane.clips.slice();
+  const getIndex = ({leftClipId}: Transition): number =>
+    findIndexById(lane.clips, leftClipId) ?? clips.length;
+  const inserted: Transition[] = [];
+  for (const transition of transitions) {
+    const index = getIndex(transition);
+    const left = clips[index];
+    const right: Clip | undefined = clips[index + 1];
+    if (right?.id !== transition.rightClipId || !areAdjacent(left, right)) {
+      continue;
+    }
+    const frameCount = Math.min(
+      transition.frameCount,
+      getMaxTransitionFrameCount(
+        getSpareFrameCount(left, fps),
+        getSpareFrameCount(right, fps),
+      ),
+    );
+    if (frameCount >= getMinTransitionFrameCount(fps)) {
+      [clips[index], clips[index + 1]] = openGap(left, right, frameCount, fps);
+      inserted.push({...transition, frameCount});
+    }
+  }
+  return inserted.length === 0
+    ? lane
+    : {
+        ...lane,
+        clips,
+        transitions: [...lane.transitions, ...inserted].sort(
+          (a, b) => getIndex(a) - getIndex(b),
+        ),
+      };
+}
+
+/** As `insertLaneTransitions`, for one transition. Returns null when it is skipped. */
+export function insertTransition(
+  project: Project,
+  transition: Transition,
+): Project | null {
+  const lane = locateClip(project, transition.leftClipId)?.lane;
+  const edited =
+    lane &&
+    updateLane(project, lane.id, () =>
+      insertLaneTransitions(lane, [transition], project.fps),
+    );
+  return edited && edited !== project ? edited : null;
+}
+
+/** Runs `retimeClips` with plain cuts in place of `transitions`, then restores each one whose clips still allow it. */
 export function retimeLane(
   project: Project,
   lane: Lane,
   retimeClips: (clips: readonly Clip[]) => Clip[],
+  transitions = lane.transitions,
 ): Project {
-  assertUnlocked(lane);
-  const plain = lane.transitions.reduce(
-    (edited, {id}) => removeTransition(edited, id),
-    project,
-  );
-  const retimed = updateLane(plain, lane.id, plainLane => ({
-    ...plainLane,
-    clips: retimeClips(plainLane.clips),
-  }));
-  return lane.transitions.reduce(
-    (edited, transition) => insertTransition(edited, transition) ?? edited,
-    retimed,
+  const {fps} = project;
+  const plain = removeLaneTransitions(lane, transitions, fps);
+  return updateLane(project, lane.id, () =>
+    insertLaneTransitions(
+      {...plain, clips: retimeClips(plain.clips)},
+      transitions,
+      fps,
+    ),
   );
 }

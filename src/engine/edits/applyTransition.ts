@@ -9,11 +9,13 @@ import {
   getMaxTransitionFrameCount,
   getMinTransitionFrameCount,
   getSpareFrameCount,
+  insertLaneTransitions,
   insertTransition,
 } from './addTransition';
 import {findNearestCut, findTransitionCut, listCuts, type Cut} from './cuts';
 import {NO_CUT_ON_LANE} from './cutToBeat';
-import {removeTransition} from './transitions';
+import {removeLaneTransitions, removeTransition} from './transitions';
+import {updateLane} from './update';
 
 const CLIPS_TOO_SHORT = 'Clips too short for this transition.';
 const TRANSITION_LANE_KINDS = new Set([
@@ -144,26 +146,25 @@ export function applyTransitionToAllCuts(
   if (!lane || !firstCut) {
     throw new UserError(NO_CUT_ON_LANE);
   }
-  const listEligibleCuts = (film: Project): Cut[] =>
-    listCuts(findById(film.lanes, laneId) ?? lane).filter(
-      cut => !findRefusal(film, cut),
-    );
-  const plain = lane.transitions.reduce(
-    (film, {id}) => removeTransition(film, id),
-    project,
-  );
-  const caps = listSharedCaps(listEligibleCuts(plain), project.fps);
-  const edited = listEligibleCuts(project).reduce((film, cut, index) => {
+  const {fps} = project;
+  const listEligibleCuts = (source: Lane): Cut[] =>
+    listCuts(source).filter(cut => !findRefusal(project, cut));
+  const plain = removeLaneTransitions(lane, lane.transitions, fps);
+  const caps = listSharedCaps(listEligibleCuts(plain), fps);
+  const transitions = listEligibleCuts(lane).map((cut, index) => {
     const transition = createTransition(
       cut,
       {...request, id: `${request.id}-${index}`},
-      project.fps,
+      fps,
     );
-    const frameCount = Math.min(transition.frameCount, caps[index]);
-    return insertTransition(film, {...transition, frameCount}) ?? film;
-  }, plain);
+    return {
+      ...transition,
+      frameCount: Math.min(transition.frameCount, caps[index]),
+    };
+  });
+  const edited = insertLaneTransitions(plain, transitions, fps);
   if (edited === plain) {
     throw new UserError(findRefusal(project, firstCut) ?? CLIPS_TOO_SHORT);
   }
-  return edited;
+  return updateLane(project, lane.id, () => edited);
 }

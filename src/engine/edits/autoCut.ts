@@ -16,21 +16,22 @@ import {trimClip} from './trim';
 
 /** The first clip's part of `frameCount`. Parts are equal, except that short footage leaves its rest to the others. */
 function getFirstShare(
-  footageCounts: readonly number[],
+  firstFootageCount: number,
+  ascendingFootageCounts: readonly number[],
   frameCount: number,
 ): number {
   let remainingFrames = frameCount;
-  let remainingClips = footageCounts.length;
-  for (const footageCount of [...footageCounts].sort((a, b) => a - b)) {
+  let remainingClips = ascendingFootageCounts.length;
+  for (const footageCount of ascendingFootageCounts) {
     const equalShare = remainingFrames / remainingClips;
     if (footageCount >= equalShare) {
-      return Math.min(footageCounts[0], equalShare);
+      return Math.min(firstFootageCount, equalShare);
     }
     remainingFrames -= footageCount;
     remainingClips--;
   }
   // All the footage together is too short, so each clip stretches by the same ratio.
-  return (footageCounts[0] * frameCount) / (frameCount - remainingFrames);
+  return (firstFootageCount * frameCount) / (frameCount - remainingFrames);
 }
 
 function distributeClips(
@@ -47,39 +48,38 @@ function distributeClips(
     ),
   );
 
-  function getCutFrame(index: number, startFrame: number): number {
+  const remainingCounts = [...footageCounts].sort((a, b) => a - b);
+
+  /** Call once for each clip, in order. */
+  function placeCut(index: number, startFrame: number): number {
     const minFrame = startFrame + minFrameCount;
     const maxFrame = laneEndFrame - (clips.length - 1 - index) * minFrameCount;
     const share = getFirstShare(
-      footageCounts.slice(index),
+      footageCounts[index],
+      remainingCounts,
       laneEndFrame - startFrame,
     );
+    remainingCounts.splice(remainingCounts.indexOf(footageCounts[index]), 1);
     const evenFrame = clamp(Math.round(startFrame + share), minFrame, maxFrame);
-    const nearBeats = beatFrames.filter(
-      frame =>
-        frame >= minFrame &&
-        frame <= maxFrame &&
-        Math.abs(frame - evenFrame) <= project.fps,
-    );
-    const reachableBeats = nearBeats.filter(
-      frame =>
-        share <= footageCounts[index] &&
-        frame <= startFrame + footageCounts[index],
-    );
-    return (
-      findNearestFrame(reachableBeats, evenFrame) ??
-      findNearestFrame(nearBeats, evenFrame) ??
-      evenFrame
-    );
+    const findBeatUpTo = (lastFrame: number): number | undefined =>
+      findNearestFrame(
+        beatFrames,
+        evenFrame,
+        Math.max(minFrame, evenFrame - project.fps),
+        Math.min(lastFrame, maxFrame, evenFrame + project.fps),
+      );
+    const reachableBeat =
+      share <= footageCounts[index]
+        ? findBeatUpTo(startFrame + footageCounts[index])
+        : undefined;
+    return reachableBeat ?? findBeatUpTo(Infinity) ?? evenFrame;
   }
 
   let endFrame = clips[0].startFrame;
   return clips.map((clip, index) => {
     const startFrame = endFrame;
     endFrame =
-      index === clips.length - 1
-        ? laneEndFrame
-        : getCutFrame(index, startFrame);
+      index === clips.length - 1 ? laneEndFrame : placeCut(index, startFrame);
     const frameCount = endFrame - startFrame;
     const fillingSpeed =
       Math.floor((100 * clip.speed * footageCounts[index]) / frameCount) / 100;

@@ -1,6 +1,8 @@
 import type {Clip, Lane, Project} from '@/engine/film/model';
 import {findById} from '@/engine/film/queries';
 import {getEndFrame, roundToFrame} from '@/engine/film/time';
+import {countLeading} from '@/utils/countLeading';
+import {clamp} from '@/utils/math';
 import {UserError} from '@/utils/UserError';
 import {areAdjacent, retimeLane} from './addTransition';
 import {findFootageSpan, setClipSpan, shiftClip} from './clipSpan';
@@ -14,15 +16,19 @@ const MAX_BEAT_DISTANCE_MS = 1100;
 
 export const NO_CUT_ON_LANE = 'Place two clips next to each other first.';
 
+/** The one of the ascending `frames` that is nearest `target`, from `minFrame` to `maxFrame`. The earlier wins a tie. */
 export function findNearestFrame(
   frames: readonly number[],
   target: number,
+  minFrame: number,
+  maxFrame: number,
 ): number | undefined {
-  return frames.length === 0
-    ? undefined
-    : frames.reduce((nearest, frame) =>
-        Math.abs(frame - target) < Math.abs(nearest - target) ? frame : nearest,
-      );
+  const limitedTarget = clamp(target, minFrame, maxFrame);
+  const index = countLeading(frames, frame => frame < limitedTarget);
+  return frames
+    .slice(Math.max(0, index - 1), index + 1)
+    .filter(frame => frame >= minFrame && frame <= maxFrame)
+    .sort((a, b) => Math.abs(a - target) - Math.abs(b - target))[0];
 }
 
 /** Each clip keeps its in point, starts where the one before it now ends, and ends on a beat that its footage reaches. */
@@ -52,11 +58,10 @@ function alignCuts(
     if (next && areAdjacent(original, next)) {
       const maxFrame = Math.min(footageEnd, getEndFrame(next) - minFrameCount);
       const beatFrame = findNearestFrame(
-        beatFrames.filter(
-          frame =>
-            frame >= clip.startFrame + minFrameCount && frame <= maxFrame,
-        ),
+        beatFrames,
         endFrame,
+        clip.startFrame + minFrameCount,
+        maxFrame,
       );
       if (
         beatFrame !== undefined &&
@@ -97,7 +102,7 @@ export function retimeLaneWithMusic(
     );
 }
 
-/** Moves the lane's cuts onto `beatFrames`. Music that ended with the lane still does. */
+/** Moves the lane's cuts onto the ascending `beatFrames`. Music that ended with the lane still does. */
 export function cutToBeat(
   project: Project,
   laneId: string,

@@ -1,7 +1,7 @@
 import {evaluateProperty} from '@/engine/film/animation';
 import {getFrameSize} from '@/engine/film/frameSize';
 import type {Asset, Clip, Crop, Project} from '@/engine/film/model';
-import {findAsset, locateClip} from '@/engine/film/queries';
+import {findAsset} from '@/engine/film/queries';
 import {getEndFrame} from '@/engine/film/time';
 import type {Size} from '@/engine/geometry/rect';
 import {getMediaPlacement} from '@/engine/render/mediaPlacement';
@@ -11,7 +11,7 @@ import {findFootageSpan} from './clipSpan';
 import {registerAsset} from './insert';
 import {setChangedValues} from './keyframes';
 import {trimClip} from './trim';
-import {locateEditableClip, updateClip} from './update';
+import {locateEditableClip, updateClip, updateLane} from './update';
 
 /** The fraction of each dimension that a crop must leave. */
 export const MIN_CROPPED_FRACTION = 0.05;
@@ -87,6 +87,19 @@ function getFramingScale(
     : 1 / getCoverRatio(bounds, frame);
 }
 
+function applyFraming(
+  project: Project,
+  clip: Clip,
+  clipFrame: number,
+  framing: Framing,
+): Clip {
+  return setChangedValues(clip, clipFrame, {
+    posX: 0,
+    posY: 0,
+    scale: getFramingScale(project, clip, clipFrame, framing),
+  });
+}
+
 export function setFraming(
   project: Project,
   clipId: string,
@@ -94,11 +107,7 @@ export function setFraming(
   framing: Framing,
 ): Project {
   return updateClip(project, clipId, clip =>
-    setChangedValues(clip, clipFrame, {
-      posX: 0,
-      posY: 0,
-      scale: getFramingScale(project, clip, clipFrame, framing),
-    }),
+    applyFraming(project, clip, clipFrame, framing),
   );
 }
 
@@ -142,9 +151,16 @@ export function getCenteredCrop(source: Size, shape: Size): Crop {
 
 /** Makes each picture on the clip's lane cover the frame, except those that have been placed or animated by hand. */
 export function fillLane(project: Project, clipId: string): Project {
-  return (locateClip(project, clipId)?.lane.clips ?? [])
-    .filter(hasDefaultFraming)
-    .reduce((edited, clip) => setFraming(edited, clip.id, 0, 'fill'), project);
+  const lane = locateEditableClip(project, clipId)?.lane;
+  if (!lane) {
+    return project;
+  }
+  const clips = lane.clips.map(clip =>
+    hasDefaultFraming(clip) ? applyFraming(project, clip, 0, 'fill') : clip,
+  );
+  return clips.every((clip, index) => clip === lane.clips[index])
+    ? project
+    : updateLane(project, lane.id, () => ({...lane, clips}));
 }
 
 function hasDefaultFraming({

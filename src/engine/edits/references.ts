@@ -1,3 +1,4 @@
+import {locateCamera} from '@/engine/camera/cameraProps';
 import type {Clip, Lane, Project} from '@/engine/film/model';
 
 // Keeps masks and the camera's focus consistent when clips or lanes are removed.
@@ -57,8 +58,18 @@ function removeMasksOfSource(project: Project, sourceClipId: string): Project {
   };
 }
 
+function isReferenced(project: Project, clipId: string): boolean {
+  return (
+    project.masks.some(mask => mask.sourceClipId === clipId) ||
+    locateCamera(project)?.clip.payload.focusClipId === clipId
+  );
+}
+
 /** Moves references to `deleted` to a surviving piece of its group, or removes them with the last piece. */
 export function redirectReferences(project: Project, deleted: Clip): Project {
+  if (!isReferenced(project, deleted.id)) {
+    return project;
+  }
   const survivor = project.lanes
     .flatMap(lane => lane.clips)
     .find(({groupId}) => groupId !== null && groupId === deleted.groupId);

@@ -46,7 +46,7 @@ export function setClipSpeed(
     return project;
   }
   const {lane, clipIndex} = location;
-  return retimeLane(project, lane, clips => {
+  function retimeClips(clips: readonly Clip[]): Clip[] {
     const retimed = retimeClip(
       clips[clipIndex],
       clamp(speed, MIN_SPEED, MAX_SPEED),
@@ -57,5 +57,10 @@ export function setClipSpeed(
       retimed,
       ...clips.slice(clipIndex + 1).map(clip => shiftClip(clip, frameOffset)),
     ];
-  });
+  }
+  const ownTransitions = lane.transitions.filter(
+    ({leftClipId, rightClipId}) =>
+      leftClipId === clipId || rightClipId === clipId,
+  );
+  return retimeLane(project, lane, retimeClips, ownTransitions);
 }

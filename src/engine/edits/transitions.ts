@@ -1,5 +1,5 @@
 import type {Clip, Lane, Project, Transition} from '@/engine/film/model';
-import {findById, locateClip} from '@/engine/film/queries';
+import {findById, findIndexById, locateClip} from '@/engine/film/queries';
 import {TIME_EPSILON_MS, getEndFrame, getSourceOutMs} from '@/engine/film/time';
 import {setClipSpan, type ClipEdge} from './clipSpan';
 import {assertUnlocked, updateLane} from './update';
@@ -15,6 +15,11 @@ export function findTransitionAtEdge(
   );
 }
 
+/** The frames of a transition that its left clip gives. */
+export function getLeftShare(frameCount: number): number {
+  return Math.floor(frameCount / 2);
+}
+
 /** The frames that the clip gave up for the transition at `edge`; 0 where there is none. */
 export function getYieldedFrameCount(
   lane: Lane,
@@ -22,7 +27,7 @@ export function getYieldedFrameCount(
   edge: ClipEdge,
 ): number {
   const frameCount = findTransitionAtEdge(lane, clipId, edge)?.frameCount ?? 0;
-  const leftShare = Math.floor(frameCount / 2);
+  const leftShare = getLeftShare(frameCount);
   return edge === 'end' ? leftShare : frameCount - leftShare;
 }
 
@@ -36,37 +41,50 @@ function clearRedundantDuration(clip: Clip, fps: number): Clip {
   return isRedundant ? {...clip, contentDurationMs: null} : clip;
 }
 
-/** Removes the transition, and extends both clips back to their cut. */
+/** Removes `transitions`, which are the lane's, and extends their clips back to the cuts. */
+export function removeLaneTransitions(
+  lane: Lane,
+  transitions: readonly Transition[],
+  fps: number,
+): Lane {
+  assertUnlocked(lane);
+  if (transitions.length === 0) {
+    return lane;
+  }
+  const clips = lane.clips.slice();
+  for (const {leftClipId, frameCount} of transitions) {
+    const index = findIndexById(lane.clips, leftClipId);
+    if (index !== undefined) {
+      const [left, right] = [clips[index], clips[index + 1]];
+      const cutFrame = getEndFrame(left) + getLeftShare(frameCount);
+      clips[index] = clearRedundantDuration(
+        setClipSpan(left, left.startFrame, cutFrame, fps),
+        fps,
+      );
+      clips[index + 1] = setClipSpan(right, cutFrame, getEndFrame(right), fps);
+    }
+  }
+  const removed = new Set(transitions);
+  return {
+    ...lane,
+    clips,
+    transitions: lane.transitions.filter(other => !removed.has(other)),
+  };
+}
+
 export function removeTransition(
   project: Project,
   transitionId: string,
 ): Project {
-  const {fps} = project;
-  const lane = project.lanes.find(({transitions}) =>
-    findById(transitions, transitionId),
-  );
-  const transition = lane && findById(lane.transitions, transitionId);
-  const left = transition && findById(lane.clips, transition.leftClipId);
-  if (!left) {
-    return project;
-  }
-  assertUnlocked(lane);
-  const cutFrame =
-    getEndFrame(left) + getYieldedFrameCount(lane, left.id, 'end');
-  const clips = lane.clips.map(clip => {
-    if (clip === left) {
-      const restored = setClipSpan(clip, clip.startFrame, cutFrame, fps);
-      return clearRedundantDuration(restored, fps);
+  for (const lane of project.lanes) {
+    const transition = findById(lane.transitions, transitionId);
+    if (transition) {
+      return updateLane(project, lane.id, () =>
+        removeLaneTransitions(lane, [transition], project.fps),
+      );
     }
-    return clip.id === transition.rightClipId
-      ? setClipSpan(clip, cutFrame, getEndFrame(clip), fps)
-      : clip;
-  });
-  return updateLane(project, lane.id, () => ({
-    ...lane,
-    clips,
-    transitions: lane.transitions.filter(other => other !== transition),
-  }));
+  }
+  return project;
 }
 
 /** Removes the transitions at the given edges of a clip. */

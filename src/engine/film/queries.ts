@@ -1,3 +1,4 @@
+import {countLeading} from '@/utils/countLeading';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import type {Asset, Clip, Lane, Project} from './model';
 
@@ -14,11 +15,18 @@ const getIndexesById = memoizeByIdentity((records: readonly {id: string}[]) => {
   return indexes;
 });
 
+export function findIndexById(
+  records: readonly {id: string}[],
+  id: string | null,
+): number | undefined {
+  return id === null ? undefined : getIndexesById(records).get(id);
+}
+
 export function findById<Item extends {id: string}>(
   records: readonly Item[],
   id: string | null,
 ): Item | undefined {
-  const index = id === null ? undefined : getIndexesById(records).get(id);
+  const index = findIndexById(records, id);
   return index === undefined ? undefined : records[index];
 }
 
@@ -55,17 +63,7 @@ export function findClip(
 
 /** The index of the last clip that starts at or before `frame`, or -1. */
 export function findClipIndexAtOrBefore(lane: Lane, frame: number): number {
-  let low = 0;
-  let high = lane.clips.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (lane.clips[middle].startFrame <= frame) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low - 1;
+  return countLeading(lane.clips, clip => clip.startFrame <= frame) - 1;
 }
 
 export function countClips(project: Project): number {
