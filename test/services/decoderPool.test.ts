@@ -55,6 +55,23 @@ test('a decoder opened by the look-ahead is reused at the cut', async () => {
   expect(decoder.totalOpenCount).toBe(4);
 });
 
+test('a decoder that moves on to a later clip of its file seeks before the cut', async () => {
+  const assets = await importVideos(1);
+  const clips = [0, 2000, 1000].map((sourceInMs, index) =>
+    buildClip(`cut${index}`, {
+      assetId: assets[0].id,
+      sourceInMs,
+      startFrame: index * 3,
+      frameCount: 3,
+    }),
+  );
+  const project = buildProject([buildLane(clips)], {assets});
+  for (const timeMs of [0, 100]) {
+    await app.renderImage(project, timeMs, {looksAhead: true});
+  }
+  expect(decoder.requestedTimesUs).toContain(1_001_000);
+});
+
 test('twelve half-transparent videos composite correctly with two decoders', async () => {
   const assets = await importVideos(12);
   const image = await app.renderImage(buildStack(assets, {opacity: 0.5}), 0, {

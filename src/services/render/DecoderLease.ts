@@ -58,11 +58,15 @@ export class DecoderLease {
     );
   }
 
-  /** Seeks to the first frame in the background. A failure is reported by the next `decodeFrame`. */
-  prefetchFrame(): void {
-    const {sourceUs} = this.lastRequest;
+  isLeasedTo(clipId: string): boolean {
+    return this.lastRequest.clipId === clipId;
+  }
+
+  /** Seeks in the background. A failure is reported by the next `decodeFrame`. */
+  prefetchFrame(request: FrameRequest): void {
+    this.lastRequest = request;
     this.source = this.source.then(async source => {
-      await source.getFrameAt(sourceUs).then(
+      await source.getFrameAt(request.sourceUs).then(
         frame => frame.release(),
         () => undefined,
       );

@@ -118,8 +118,11 @@ export class DecoderPool {
     this.leases = requests.map((request, index) => {
       const lease =
         reusedLeases[index] ?? new DecoderLease(this.decoder, request);
-      if (!reusedLeases[index] && index >= visibleCount) {
-        lease.prefetchFrame();
+      if (
+        index >= visibleCount &&
+        !reusedLeases[index]?.isLeasedTo(request.clipId)
+      ) {
+        lease.prefetchFrame(request);
       }
       return lease;
     });
