@@ -71,7 +71,7 @@ export async function assembleParts(
   );
   const sound =
     soundPath === null ? null : await openInput(soundPath, PART_SOURCE_OPTIONS);
-  await writeMp4File(outputPath, async output => {
+  await writeMp4File(outputPath, {}, async output => {
     const videoSource = new EncodedVideoPacketSource(codec!);
     output.addVideoTrack(videoSource);
     const addSoundUntil = sound && (await addSoundTrack(sound, output));

@@ -18,7 +18,8 @@ export async function encodeSound(
   const {registerAacEncoder} = await import('@mediabunny/aac-encoder');
   registerAacEncoder();
   const file = await openFile(pcmPath);
-  await writeMp4File(soundPath, async output => {
+  // The muxer keeps no sample table for a fragmented file.
+  await writeMp4File(soundPath, {fastStart: 'fragmented'}, async output => {
     const source = new AudioSampleSource({codec: 'aac', bitrate: AAC_BITRATE});
     output.addAudioTrack(source);
     await output.start();

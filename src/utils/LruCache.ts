@@ -1,6 +1,8 @@
 interface Entry<Value> {
   value: Value;
   cost: number;
+  /** The number of trims before its last use. */
+  usedAt: number;
 }
 
 /**
@@ -10,6 +12,7 @@ interface Entry<Value> {
 export class LruCache<Key, Value> {
   private readonly entries = new Map<Key, Entry<Value>>();
   private totalCost = 0;
+  private trimCount = 0;
 
   constructor(private readonly disposeValue: (value: Value) => void) {}
 
@@ -18,19 +21,22 @@ export class LruCache<Key, Value> {
     if (entry) {
       this.entries.delete(key);
       this.entries.set(key, entry);
+      entry.usedAt = this.trimCount;
     }
     return entry?.value;
   }
 
   /** `key` must not be in the cache. */
   add(key: Key, value: Value, cost = 1): void {
-    this.entries.set(key, {value, cost});
+    this.entries.set(key, {value, cost, usedAt: this.trimCount});
     this.totalCost += cost;
   }
 
-  trimToCost(maxCost: number): void {
+  /** Also evicts what has gone unused for more than `maxIdleTrimCount` earlier trims. */
+  trimToCost(maxCost: number, maxIdleTrimCount = Infinity): void {
+    const oldestUse = this.trimCount++ - maxIdleTrimCount;
     for (const [key, entry] of this.entries) {
-      if (this.totalCost <= maxCost) {
+      if (this.totalCost <= maxCost && entry.usedAt >= oldestUse) {
         return;
       }
       this.entries.delete(key);

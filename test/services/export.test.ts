@@ -1,4 +1,4 @@
-import {beforeEach, expect, test} from '@jest/globals';
+import {beforeEach, expect, jest, test} from '@jest/globals';
 import {writeFileSync} from 'node:fs';
 import {buildShape} from '../compositing/builders';
 import {readEncodedColors} from '../fakes/FakeEncoder';
@@ -68,6 +68,26 @@ test('the sound is encoded while the picture is still being written', async () =
   );
   const {path} = await startExport({}, undefined, project).result;
   expect(readEncodedColors(path)).toHaveLength(3);
+});
+
+test('a still is freed a few seconds after its clip', async () => {
+  const {decoder} = app.ports;
+  const asset = await app.importFile('quad.png');
+  const frame = await decoder.decodeImage(
+    await app.mediaStore.findPath(asset.hash),
+  );
+  const releaseSpy = jest.spyOn(frame, 'release');
+  decoder.decodeImage = async () => frame;
+  const clips = [
+    buildClip('a', {assetId: asset.id, frameCount: 1}),
+    buildShape('b', {}, {startFrame: 99, frameCount: 1}),
+  ];
+  await startExport(
+    {fps: 24},
+    undefined,
+    buildProject(clips, {assets: [asset]}),
+  ).result;
+  expect(releaseSpy).toHaveBeenCalledTimes(1);
 });
 
 test('the file is named after the film', async () => {

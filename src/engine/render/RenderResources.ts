@@ -101,9 +101,9 @@ export class RenderResources {
   }
 
   /** Call between frames. */
-  trimCaches(): void {
-    this.cachedObjects.trimToCost(MAX_CACHED_OBJECT_COUNT);
-    this.cachedCaptures.trimToCost(MAX_CAPTURE_BYTES);
+  trimCaches(maxIdleFrameCount?: number): void {
+    this.cachedObjects.trimToCost(MAX_CACHED_OBJECT_COUNT, maxIdleFrameCount);
+    this.cachedCaptures.trimToCost(MAX_CAPTURE_BYTES, maxIdleFrameCount);
     this.surfaces.trimToBytes(MAX_SCRATCH_BYTES);
   }
 }

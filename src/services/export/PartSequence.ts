@@ -10,6 +10,8 @@ import {getExportFrameCount} from './exportFormat';
 
 /** One is drawn on while the encoder reads the other. */
 const SURFACE_COUNT = 2;
+/** An export never goes back, so its memory need not grow with the film. */
+const MAX_IDLE_SECONDS = 3;
 
 /** Encodes a film's picture as consecutive files. Leaving the foreground ends the current one. */
 export class PartSequence {
@@ -55,7 +57,12 @@ export class PartSequence {
           this.project,
           framesToMs(frame, format.fps),
           surface,
-          {looksAhead: true, fps: format.fps, rejectsUnusableMedia: true},
+          {
+            looksAhead: true,
+            fps: format.fps,
+            maxIdleFrameCount: MAX_IDLE_SECONDS * format.fps,
+            rejectsUnusableMedia: true,
+          },
         );
         await writer.addFrame(surface, frame - firstFrame);
         frame++;

@@ -47,6 +47,8 @@ export interface RenderOptions {
   /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
   decodeScale?: number;
   decoderCapacity?: number;
+  /** Frees the stills and layouts that this many frames have not used. By default they stay while there is room. */
+  maxIdleFrameCount?: number;
   /** `possible` prepares for scrubbing. `active` also lets a nearby small frame stand in for one that is slow to reach. */
   scrubbing?: 'possible' | 'active';
   /** By default, media that fails to decode draws as a placeholder. */
@@ -165,8 +167,11 @@ export class Renderer {
     } finally {
       frames.forEach(frame => frame.release());
       this.scrubCache.trimToBudget();
-      resources.trimCaches();
-      stills.trimToBytes(MAX_TEXTURE_BYTES - resources.surfaces.getByteCount());
+      resources.trimCaches(options.maxIdleFrameCount);
+      stills.trimToBytes(
+        MAX_TEXTURE_BYTES - resources.surfaces.getByteCount(),
+        options.maxIdleFrameCount,
+      );
     }
   }
 

@@ -45,8 +45,8 @@ export class StillCache {
     );
   }
 
-  trimToBytes(maxBytes: number): void {
-    this.stills.trimToCost(maxBytes);
+  trimToBytes(maxBytes: number, maxIdleFrameCount?: number): void {
+    this.stills.trimToCost(maxBytes, maxIdleFrameCount);
   }
 
   private decodeOnce(key: string, request: FrameRequest): Promise<void> {

@@ -14,7 +14,8 @@ import {analyzeSound} from './analyzeSound';
 import {PcmCache, SILENT_SOURCE} from './PcmCache';
 import {SoundClock} from './SoundClock';
 
-const EXPORT_BLOCK_SAMPLE_COUNT = SAMPLE_RATE / 2;
+/** Each file access waits for a frame to be drawn, so short blocks would fall behind the picture. */
+const EXPORT_BLOCK_SAMPLE_COUNT = 2 * SAMPLE_RATE;
 
 /** Each asset and speed that the film plays, once. */
 function* listAudibleSources(

@@ -119,7 +119,8 @@ interface SceneEntry {
   frameSize: Size;
   layoutKey: string;
   createStore(): GlyphStore;
-  scene?: TextScene;
+  /** Weak, so that a scene is freed once the cache has evicted its layout. */
+  scenes: WeakMap<GlyphStore, TextScene>;
 }
 
 const entries = new WeakMap<Payload, SceneEntry>();
@@ -143,6 +144,7 @@ function createEntry(
     ]),
     createStore: () =>
       new GlyphStore(layOutText(props, frameSize, fonts), resources),
+    scenes: new WeakMap(),
   };
   // A text that is measured before its fonts have loaded is laid out again afterwards.
   if (missingFamilies.length === 0) {
@@ -162,8 +164,10 @@ export function getTextScene(
     entry = createEntry(payload, context);
   }
   const store = resources.getCachedObject(entry.layoutKey, entry.createStore);
-  if (entry.scene?.store !== store) {
-    entry.scene = createScene(resolveTextProps(payload), store, resources);
+  let scene = entry.scenes.get(store);
+  if (!scene) {
+    scene = createScene(resolveTextProps(payload), store, resources);
+    entry.scenes.set(store, scene);
   }
-  return entry.scene;
+  return scene;
 }
