@@ -57,3 +57,13 @@ export function outsetRect({x, y, width, height}: Rect, margin: number): Rect {
     height: height + 2 * margin,
   };
 }
+
+/** Scales about the origin. */
+export function scaleRect({x, y, width, height}: Rect, factor: number): Rect {
+  return {
+    x: x * factor,
+    y: y * factor,
+    width: width * factor,
+    height: height * factor,
+  };
+}

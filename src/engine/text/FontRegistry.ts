@@ -6,7 +6,7 @@ import type {
 } from '@shopify/react-native-skia';
 import {DEFAULT_FONT_FAMILY, FILM_FONTS, SCRIPT_FONTS} from '@/data/fonts';
 import type {TextProps} from '@/engine/film/payloads/text';
-import type {Rect} from '@/engine/geometry/rect';
+import {scaleRect, type Rect} from '@/engine/geometry/rect';
 import type {RenderResources} from '@/engine/render/RenderResources';
 import {TextAlign, TextDirection} from '@/engine/render/skiaEnums';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
@@ -153,13 +153,8 @@ export class FontRegistry {
   }
 }
 
-export function toEmRect({x, y, width, height}: Rect): Rect {
-  return {
-    x: x / SHAPING_SIZE,
-    y: y / SHAPING_SIZE,
-    width: width / SHAPING_SIZE,
-    height: height / SHAPING_SIZE,
-  };
+export function toEmRect(rect: Rect): Rect {
+  return scaleRect(rect, 1 / SHAPING_SIZE);
 }
 
 export const getFontRegistry = memoizeByIdentity(

@@ -13,21 +13,19 @@ export interface Region {
   bounds: Rect;
 }
 
-function alignSpan(
-  start: number,
-  length: number,
-  limitStart: number,
-  limitLength: number,
-): [number, number] {
+function alignLength(start: number, length: number): number {
   const wholeLength = Math.ceil(start + length) - Math.floor(start);
-  const alignedLength = Math.min(
-    Math.ceil(wholeLength / SIZE_STEP_PX) * SIZE_STEP_PX,
-    limitLength,
-  );
-  return [
-    Math.min(Math.floor(start), limitStart + limitLength - alignedLength),
-    alignedLength,
-  ];
+  return Math.ceil(wholeLength / SIZE_STEP_PX) * SIZE_STEP_PX;
+}
+
+/** A whole-pixel rectangle that holds the given one. */
+export function alignRect({x, y, width, height}: Rect): Rect {
+  return {
+    x: Math.floor(x),
+    y: Math.floor(y),
+    width: alignLength(x, width),
+    height: alignLength(y, height),
+  };
 }
 
 /** A whole-pixel rectangle inside `limit` that holds their intersection; null when there is none. */
@@ -36,14 +34,15 @@ export function alignBounds(bounds: Rect, limit: Rect): Rect | null {
   if (!visible) {
     return null;
   }
-  const [x, width] = alignSpan(visible.x, visible.width, limit.x, limit.width);
-  const [y, height] = alignSpan(
-    visible.y,
-    visible.height,
-    limit.y,
-    limit.height,
-  );
-  return {x, y, width, height};
+  const aligned = alignRect(visible);
+  const width = Math.min(aligned.width, limit.width);
+  const height = Math.min(aligned.height, limit.height);
+  return {
+    x: Math.min(aligned.x, limit.x + limit.width - width),
+    y: Math.min(aligned.y, limit.y + limit.height - height),
+    width,
+    height,
+  };
 }
 
 /** Runs `draw`, in output pixels, on a `size` surface that spans `bounds`. The result is in surface pixels. */

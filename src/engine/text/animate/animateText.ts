@@ -23,6 +23,8 @@ export interface TextFrame {
   ops: DrawOp[];
   /** Applies to the ops as a group. */
   opacity: number;
+  /** Output pixels per unit of the layer's plane. */
+  pixelScale: number;
 }
 
 const stillFrames = new WeakMap<TextScene, TextFrame>();
@@ -101,7 +103,11 @@ function createFrame(text: TextState, pieces: readonly Piece[]): TextFrame {
   addShapes(false);
   scene.passes.forEach(pass => animatePass(pass, states, text, ops));
   addShapes(true);
-  return {ops, opacity: Math.min(1, text.pose.opacity)};
+  return {
+    ops,
+    opacity: Math.min(1, text.pose.opacity),
+    pixelScale: text.pixelScale,
+  };
 }
 
 /** The draw calls of `scene` at the layer's content time. `outputScale` sets only how finely solids are sliced. */
@@ -113,7 +119,7 @@ export function animateText(
 ): TextFrame {
   const {pieces, plainGlyphs, timing, props} = scene;
   if (pieces.length === 0) {
-    return {ops: [], opacity: 0};
+    return {ops: [], opacity: 0, pixelScale: 0};
   }
   if (
     !plainGlyphs ||
@@ -138,7 +144,7 @@ export function animateText(
       ink: scene.store.layout.ink,
     };
     frame = createFrame(
-      createTextState(scene, layer, timing.inEndMs, frameSize, outputScale),
+      createTextState(scene, layer, timing.inEndMs, frameSize, 0),
       [wholeText],
     );
     stillFrames.set(scene, frame);

@@ -14,15 +14,19 @@ import {
   type ClipRegion,
   type DrawOp,
 } from '@/engine/text/animate/drawOps';
+import {groupAdjacent} from '@/engine/text/layout/groupAdjacent';
 import {IDENTITY_MATRIX} from '@/engine/text/motion/space';
 import type {TextScene} from '@/engine/text/scene/textScene';
 import {drawFigure} from './drawFigure';
 import {drawParagraphRuns} from './drawParagraphRuns';
 import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
+import {drawReduced, getReducedScale} from './reducedBlur';
 import {getTextPaint} from './TextPaint';
 
 /** Covers anti-aliasing and baseline snapping in a small preview, in project pixels. */
 const INK_MARGIN = 12;
+/** More offscreen passes than these need would cost more than they save. */
+const MAX_GROUP_COUNT = 12;
 
 export function getFrameBounds(frame: TextFrame): Rect {
   return outsetRect(getOpsBounds(frame.ops), INK_MARGIN);
@@ -120,6 +124,33 @@ function drawOps(
   }
 }
 
+function drawFrameOps(
+  canvas: SkCanvas,
+  {ops, pixelScale}: TextFrame,
+  opacity: number,
+  scene: TextScene,
+  resources: RenderResources,
+): void {
+  const getScale = (op: DrawOp): number => getReducedScale(op, pixelScale);
+  if (!ops.some(op => op.blurSigma > 0 && getScale(op) > 0)) {
+    return drawOps(canvas, ops, opacity, scene, resources);
+  }
+  const groups = groupAdjacent(ops, (a, b) => getScale(a) === getScale(b));
+  if (groups.length > MAX_GROUP_COUNT) {
+    return drawOps(canvas, ops, opacity, scene, resources);
+  }
+  for (const group of groups) {
+    const scale = getScale(group[0]);
+    const drawGroup = (target: SkCanvas): void =>
+      drawOps(target, group, opacity, scene, resources);
+    if (scale > 0) {
+      drawReduced(canvas, group, scale, resources, drawGroup);
+    } else {
+      drawGroup(canvas);
+    }
+  }
+}
+
 /** Whether passes or plates would show through a translucent face. A shadow may. */
 function hasOverlappingInk({template, props}: TextScene): boolean {
   return (
@@ -141,9 +172,9 @@ export function drawTextFrame(
   }
   if (opacity < 1 && hasOverlappingInk(scene)) {
     saveBoundedLayer(canvas, getFrameBounds(frame), opacity, 0, resources);
-    drawOps(canvas, frame.ops, 1, scene, resources);
+    drawFrameOps(canvas, frame, 1, scene, resources);
     canvas.restore();
   } else {
-    drawOps(canvas, frame.ops, opacity, scene, resources);
+    drawFrameOps(canvas, frame, opacity, scene, resources);
   }
 }
