@@ -10,9 +10,9 @@ import {simulation} from '../simulation';
 import {assembleParts} from './assembleParts';
 import {encodeSound} from './encodeSound';
 import {withPortErrors} from './errors';
-import {submitToGpu} from './gpu';
 import {createMp4Output} from './mediaOutput';
 import {PixelReader} from './PixelReader';
+import {submitToGpu} from './webGl';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
 const CODEC_NAMES = {h264: 'avc', hevc: 'hevc'} as const;

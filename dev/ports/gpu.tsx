@@ -8,6 +8,7 @@ import {AlphaType, ColorType} from '@/engine/render/skiaEnums';
 import type {GpuPort, Viewport} from '@/services/ports/graphics';
 import {PortError} from '@/services/ports/PortError';
 import {PixelReader, createImageInfo} from './PixelReader';
+import {createSkiaContext} from './webGl';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
 const CANVAS_STYLE: CSSProperties = {
@@ -17,22 +18,6 @@ const CANVAS_STYLE: CSSProperties = {
   height: '100%',
   pointerEvents: 'none',
 };
-
-const FENCE_POLL_MS = 1;
-
-const webGlCanvas = new OffscreenCanvas(1, 1);
-
-/** Has the GPU draw `surface`, and resolves once it has. Meanwhile other tasks can run. */
-export async function submitToGpu(surface: SkSurface): Promise<void> {
-  const gl = webGlCanvas.getContext('webgl2')!;
-  surface.flush();
-  const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0)!;
-  gl.flush();
-  while (gl.getSyncParameter(fence, gl.SYNC_STATUS) === gl.UNSIGNALED) {
-    await yieldToEventLoop(FENCE_POLL_MS);
-  }
-  gl.deleteSync(fence);
-}
 
 /** Returns once `surface` has been drawn, which a readback must wait for. */
 export function waitForGpu(surface: SkSurface): void {
@@ -90,14 +75,8 @@ function createViewport(): Viewport {
 
 export async function createGpu(): Promise<GpuPort> {
   await LoadSkiaWeb({locateFile: () => canvasKitWasmUrl});
-  const context = CanvasKit.MakeWebGLContext(
-    CanvasKit.GetWebGLContext(webGlCanvas),
-  );
-  if (!context) {
-    throw new PortError('failed', 'WebGL 2 is unavailable');
-  }
   // A render target regenerates its mipmaps on every flush. A surface derived from one has none.
-  const template = CanvasKit.MakeRenderTarget(context, 1, 1);
+  const template = CanvasKit.MakeRenderTarget(createSkiaContext(), 1, 1);
   return {
     skia: JsiSkApi(CanvasKit),
     createViewport,

@@ -7,23 +7,8 @@ import {
 } from '../compositing/builders';
 import {CASES_BY_GROUP} from '../compositing/cases';
 import {buildClip, buildProject} from '../helpers/films';
-import {createImage, getMeanError, getPixel} from '../helpers/pixels';
+import {downscaleImage, getMeanError} from '../helpers/pixels';
 import {expect, test} from './support/fixtures';
-
-/** Averages square blocks of `factor` pixels. */
-function downscaleImage(image, factor) {
-  return createImage(image.width / factor, image.height / factor, (x, y) => {
-    const sum = [0, 0, 0];
-    for (let index = 0; index < factor * factor; index++) {
-      getPixel(
-        image,
-        x * factor + (index % factor),
-        y * factor + Math.floor(index / factor),
-      ).forEach((value, channel) => (sum[channel] += value));
-    }
-    return sum.map(value => Math.round(value / factor ** 2));
-  });
-}
 
 for (const [group, cases] of Object.entries(CASES_BY_GROUP)) {
   test(`${group} on WebGL`, async ({film}) => {

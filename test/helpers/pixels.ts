@@ -114,3 +114,18 @@ export function readFrameCounter(image) {
   }
   return value;
 }
+
+/** Averages square blocks of `factor` pixels. */
+export function downscaleImage(image, factor) {
+  return createImage(image.width / factor, image.height / factor, (x, y) => {
+    const sum = [0, 0, 0];
+    for (let index = 0; index < factor * factor; index++) {
+      getPixel(
+        image,
+        x * factor + (index % factor),
+        y * factor + Math.floor(index / factor),
+      ).forEach((value, channel) => (sum[channel] += value));
+    }
+    return sum.map(value => Math.round(value / factor ** 2));
+  });
+}
