@@ -37,6 +37,7 @@ export async function prepareTitle(app, project) {
   const context = {
     resources: app.renderResources,
     frameSize: getFrameSize(project.aspect),
+    outputScale: 0.25,
   };
   await app.fonts.loadTextFonts(clip.payload);
   return {

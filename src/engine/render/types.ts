@@ -103,7 +103,7 @@ interface BasePainter {
   /** The content box in the layer's plane, as the selection box shows it. */
   getContentBounds(layer: PlannedLayer, context: MeasureContext): Rect;
   /** Everything the layer may touch at this time, where that exceeds the content box. */
-  getInkBounds?(layer: PlannedLayer, context: MeasureContext): Rect;
+  getInkBounds?(layer: PlannedLayer, context: DrawContext): Rect;
 }
 
 /** A layer that is one shader over its bounds, so grade, opacity and blend need no offscreen pass. */

@@ -33,21 +33,18 @@ export interface FusionStep {
   bounds: Rect | null;
 }
 
-function planStep(
+/** Returns null for a layer above which nothing can be fused. */
+function findRole(
   layer: PlannedLayer,
   context: DrawContext,
-): FusionStep | null {
-  const sigma = getBlurSigma(layer.blur, context.outputScale);
+): FusionRole | null {
   if (layer.clip.kind === 'adjustment') {
-    return sigma === 0 && replacesBackdrop(layer)
-      ? {layer, role: 'grade', bounds: null}
-      : null;
+    const isSharp = getBlurSigma(layer.blur, context.outputScale) === 0;
+    return isSharp && replacesBackdrop(layer) ? 'grade' : null;
   }
   const painter = findPainter(layer.clip.kind);
-  if (!painter) {
-    return null;
-  }
   const isFill =
+    painter &&
     'createShader' in painter &&
     !layer.mask &&
     canBlendInShader(toSkiaBlendMode(layer.clip.blendMode)) &&
@@ -56,13 +53,52 @@ function planStep(
       getOutputMatrix(layer, context),
       context.outputBounds,
     );
-  return isFill
-    ? {layer, role: 'fill', bounds: null}
-    : {
+  return isFill ? 'fill' : 'patch';
+}
+
+function measurePatch(layer: PlannedLayer, context: DrawContext): Rect | null {
+  const painter = findPainter(layer.clip.kind);
+  return painter
+    ? getRegionBounds(
         layer,
-        role: 'patch',
-        bounds: getRegionBounds(layer, painter, sigma, context),
-      };
+        painter,
+        getBlurSigma(layer.blur, context.outputScale),
+        context,
+      )
+    : null;
+}
+
+/** The patches are not measured yet. */
+function listCandidateSteps(
+  items: readonly PlannedItem[],
+  context: DrawContext,
+): FusionStep[] {
+  const steps: FusionStep[] = [];
+  let patchCount = 0;
+  for (const layer of items) {
+    const role = layer.type === 'layer' && findRole(layer, context);
+    // A grade cannot reach a patch below it, which is on the canvas and not in the shader.
+    if (!role || (role === 'grade' && patchCount > 0)) {
+      break;
+    }
+    steps.push({layer, role, bounds: null});
+    patchCount += Number(role === 'patch');
+    if (
+      patchCount > MAX_PATCH_COUNT ||
+      steps.length - patchCount === MAX_FUSED_LAYER_COUNT
+    ) {
+      break;
+    }
+  }
+  return steps;
+}
+
+/** Drops the patches above the last fused layer, and everything when fewer than two layers are fused. */
+function trimSteps(steps: FusionStep[]): FusionStep[] {
+  const fused = steps.filter(step => step.role !== 'patch');
+  return fused.length < 2
+    ? []
+    : steps.slice(0, steps.indexOf(fused[fused.length - 1]) + 1);
 }
 
 /** One step for each of the lowest `items` that `drawFused` can draw in fewer passes; empty when it would save none. */
@@ -70,29 +106,16 @@ export function planFusion(
   items: readonly PlannedItem[],
   context: DrawContext,
 ): FusionStep[] {
-  const {width, height} = context.outputSize;
-  const steps: FusionStep[] = [];
-  let usefulCount = 0;
-  let fusedCount = 0;
-  let patchedArea = 0;
-  for (const item of items) {
-    const step = item.type === 'layer' && planStep(item, context);
-    // A grade cannot reach a patch below it, which is on the canvas and not in the shader.
-    if (!step || (step.role === 'grade' && patchedArea > 0)) {
-      break;
-    }
-    steps.push(step);
-    patchedArea += step.bounds ? step.bounds.width * step.bounds.height : 0;
-    if (step.role !== 'patch' && ++fusedCount > 1) {
-      usefulCount = steps.length;
-    }
-    if (
-      fusedCount === MAX_FUSED_LAYER_COUNT ||
-      steps.length - fusedCount > MAX_PATCH_COUNT ||
-      patchedArea > MAX_PATCHED_SHARE * width * height
-    ) {
-      break;
+  const steps = trimSteps(listCandidateSteps(items, context));
+  let spareArea =
+    MAX_PATCHED_SHARE * context.outputSize.width * context.outputSize.height;
+  for (const step of steps) {
+    step.bounds =
+      step.role === 'patch' ? measurePatch(step.layer, context) : null;
+    spareArea -= step.bounds ? step.bounds.width * step.bounds.height : 0;
+    if (spareArea < 0) {
+      return trimSteps(steps.slice(0, steps.indexOf(step)));
     }
   }
-  return steps.slice(0, usefulCount);
+  return steps;
 }

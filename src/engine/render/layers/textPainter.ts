@@ -1,7 +1,25 @@
-import type {CanvasPainter} from '@/engine/render/types';
-import {animateText} from '@/engine/text/animate/animateText';
+import type {
+  CanvasPainter,
+  DrawContext,
+  PlannedLayer,
+} from '@/engine/render/types';
+import {animateText, type TextFrame} from '@/engine/text/animate/animateText';
 import {drawTextFrame, getFrameBounds} from '@/engine/text/draw/drawTextFrame';
-import {getTextScene} from '@/engine/text/scene/textScene';
+import {getTextScene, type TextScene} from '@/engine/text/scene/textScene';
+
+/** A layer belongs to one frame at one size. Some are measured before they are drawn. */
+const measuredFrames = new WeakMap<PlannedLayer, TextFrame>();
+
+function getTextFrame(
+  layer: PlannedLayer,
+  scene: TextScene,
+  {frameSize, outputScale}: DrawContext,
+): TextFrame {
+  return (
+    measuredFrames.get(layer) ??
+    animateText(scene, layer, frameSize, outputScale)
+  );
+}
 
 export const textPainter: CanvasPainter = {
   getContentBounds(layer, context) {
@@ -9,19 +27,23 @@ export const textPainter: CanvasPainter = {
   },
 
   getInkBounds(layer, context) {
-    const scene = getTextScene(layer.clip.payload, context);
-    // At output scale 0 a solid has only its farthest copies, which bound the others.
-    return getFrameBounds(animateText(scene, layer, context.frameSize, 0));
+    const frame = getTextFrame(
+      layer,
+      getTextScene(layer.clip.payload, context),
+      context,
+    );
+    measuredFrames.set(layer, frame);
+    return getFrameBounds(frame);
   },
 
   drawContent(canvas, layer, opacity, context) {
     const scene = getTextScene(layer.clip.payload, context);
-    const frame = animateText(
+    drawTextFrame(
+      canvas,
+      getTextFrame(layer, scene, context),
+      opacity,
       scene,
-      layer,
-      context.frameSize,
-      context.outputScale,
+      context.resources,
     );
-    drawTextFrame(canvas, frame, opacity, scene, context.resources);
   },
 };

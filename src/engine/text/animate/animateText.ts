@@ -110,7 +110,7 @@ function createFrame(text: TextState, pieces: readonly Piece[]): TextFrame {
   };
 }
 
-/** The draw calls of `scene` at the layer's content time. `outputScale` sets only how finely solids are sliced. */
+/** The draw calls of `scene` at the layer's content time. `outputScale` sets only how finely solids and blurs are drawn. */
 export function animateText(
   scene: TextScene,
   layer: PlannedLayer,

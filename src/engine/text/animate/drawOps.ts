@@ -1,16 +1,8 @@
 import type {SkColor} from '@shopify/react-native-skia';
-import {transformPoint, type Matrix3} from '@/engine/geometry/matrix3';
-import {
-  getBoundingBox,
-  getCorners,
-  outsetRect,
-  type Point,
-  type Rect,
-} from '@/engine/geometry/rect';
-import {uniteRects} from '@/engine/text/boxes';
+import type {Matrix3} from '@/engine/geometry/matrix3';
+import {outsetRect, type Point, type Rect} from '@/engine/geometry/rect';
 import type {GlyphSet} from '@/engine/text/layout/GlyphStore';
 import type {Pose} from '@/engine/text/motion/pose';
-import {IDENTITY_MATRIX} from '@/engine/text/motion/space';
 import type {ShapeTemplate} from '@/engine/text/template';
 
 const BLUR_EXTENT_SIGMAS = 3;
@@ -55,23 +47,35 @@ export interface DrawOp {
   isFace: boolean;
 }
 
-export function getLocalBounds({rect, strokeWidth, blurSigma}: DrawOp): Rect {
-  return outsetRect(rect, strokeWidth + blurSigma * BLUR_EXTENT_SIGMAS);
+function getMargin({strokeWidth, blurSigma}: DrawOp): number {
+  return strokeWidth + blurSigma * BLUR_EXTENT_SIGMAS;
 }
 
-/** What `ops` touch, in the layer's plane. */
+export function getLocalBounds(op: DrawOp): Rect {
+  return outsetRect(op.rect, getMargin(op));
+}
+
+/** What `ops` touch, in the layer's plane. It runs per letter per frame, and so allocates nothing in its loops. */
 export function getOpsBounds(ops: readonly DrawOp[]): Rect {
-  return uniteRects(
-    ops.map(op =>
-      op.matrix === IDENTITY_MATRIX
-        ? getLocalBounds(op)
-        : getBoundingBox(
-            getCorners(getLocalBounds(op)).map(corner =>
-              transformPoint(op.matrix, corner),
-            ),
-          ),
-    ),
-  );
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let index = 0; index < ops.length; index++) {
+    const {rect, matrix: m} = ops[index];
+    const margin = getMargin(ops[index]);
+    for (let corner = 0; corner < 4; corner++) {
+      const localX = rect.x + (corner & 1 ? rect.width + margin : -margin);
+      const localY = rect.y + (corner & 2 ? rect.height + margin : -margin);
+      const w = m[6] * localX + m[7] * localY + m[8];
+      const x = (m[0] * localX + m[1] * localY + m[2]) / w;
+      const y = (m[3] * localX + m[4] * localY + m[5]) / w;
+      left = x < left ? x : left;
+      right = x > right ? x : right;
+      top = y < top ? y : top;
+      bottom = y > bottom ? y : bottom;
+    }
+  }
+  return ops.length === 0
+    ? {x: 0, y: 0, width: 0, height: 0}
+    : {x: left, y: top, width: right - left, height: bottom - top};
 }
 
 /** Adds the wipe of `pose` over `rect` to `clips`. An edge that is not wiped stays clear of any effect. */
