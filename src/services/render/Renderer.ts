@@ -13,16 +13,14 @@ import {
   type SourceRequest,
 } from '@/engine/render/sourceRequests';
 import type {SourceFrame} from '@/engine/render/types';
-import type {MediaStore} from '@/services/MediaStore';
-import type {DecoderPort} from '@/services/ports/media';
 import {TaskQueue} from '@/utils/TaskQueue';
-import {copyFrame} from './copyFrame';
-import type {FrameRequest} from './DecoderLease';
-import {DecoderPool, type DecodingPlan} from './DecoderPool';
 import type {FontService} from './FontService';
-import {ScrubCache} from './ScrubCache';
 import type {PredictSourceUs} from './SharedDecoder';
-import type {StillCache} from './StillCache';
+import {
+  SourceLoader,
+  type Scrubbing,
+  type SourceLoaderDependencies,
+} from './SourceLoader';
 import {UnusableMediaError} from './UnusableMediaError';
 
 /** Shared by decoded stills and scratch surfaces. */
@@ -31,11 +29,7 @@ const DECODER_CAPACITY = 4;
 const DECODER_CAPACITY_4K = 2;
 const OUTPUT_SCALE_4K = 2;
 
-export interface RendererDependencies {
-  decoder: DecoderPort;
-  mediaStore: MediaStore;
-  resources: RenderResources;
-  stills: StillCache;
+export interface RendererDependencies extends SourceLoaderDependencies {
   fonts: FontService;
 }
 
@@ -49,14 +43,9 @@ export interface RenderOptions {
   decoderCapacity?: number;
   /** Frees the stills and layouts that this many frames have not used. By default they stay while there is room. */
   maxIdleFrameCount?: number;
-  /** `possible` prepares for scrubbing. `active` also lets a nearby small frame stand in for one that is slow to reach. */
-  scrubbing?: 'possible' | 'active';
+  scrubbing?: Scrubbing;
   /** By default, media that fails to decode draws as a placeholder. */
   rejectsUnusableMedia?: boolean;
-}
-
-function isVideoRequest(request: SourceRequest): boolean {
-  return request.asset.type === 'video';
 }
 
 function createPredictor(
@@ -72,16 +61,10 @@ function createPredictor(
 /** The one render function. Each renderer has its own decoders, so consumers do not move each other's. */
 export class Renderer {
   private readonly queue = new TaskQueue();
-  private readonly decoders: DecoderPool;
-  private readonly scrubCache: ScrubCache;
-  private readonly unusableHashes = new Set<string>();
+  private readonly sources: SourceLoader;
 
   constructor(private readonly dependencies: RendererDependencies) {
-    const {decoder, resources} = dependencies;
-    const createCopy = (frame: SourceFrame): SourceFrame =>
-      copyFrame(frame, resources);
-    this.decoders = new DecoderPool(decoder, createCopy);
-    this.scrubCache = new ScrubCache(decoder, createCopy);
+    this.sources = new SourceLoader(dependencies);
   }
 
   /**
@@ -105,7 +88,7 @@ export class Renderer {
           ) {
             throw error;
           }
-          this.unusableHashes.add(error.hash);
+          this.sources.markUnusable(error.hash);
         }
       }
     });
@@ -113,13 +96,7 @@ export class Renderer {
 
   /** The next `render` opens them again, and retries the media that failed. */
   closeDecoders(): Promise<void> {
-    return this.queue.runTask(async () => {
-      this.unusableHashes.clear();
-      await Promise.all([
-        this.decoders.closeDecoders(),
-        this.scrubCache.clear(),
-      ]);
-    });
+    return this.queue.runTask(() => this.sources.close());
   }
 
   private async renderFrame(
@@ -153,7 +130,7 @@ export class Renderer {
       : {capacity, upcomingRequests: []};
     const frames = new Map<string, SourceFrame>();
     try {
-      await this.acquireFrames(
+      await this.sources.acquireFrames(
         frames,
         requests,
         decodingPlan,
@@ -165,92 +142,12 @@ export class Renderer {
       }
       drawFrame(surface.getCanvas(), outputSize, plan, frames, resources);
     } finally {
-      frames.forEach(frame => frame.release());
-      this.scrubCache.trimToBudget();
+      this.sources.releaseFrames(frames);
       resources.trimCaches(options.maxIdleFrameCount);
       stills.trimToBytes(
         MAX_TEXTURE_BYTES - resources.surfaces.getByteCount(),
         options.maxIdleFrameCount,
       );
     }
-  }
-
-  /** Fills `frames` by clip id, so that the caller can release them after a partial failure. */
-  private async acquireFrames(
-    frames: Map<string, SourceFrame>,
-    requests: SourceRequest[],
-    plan: DecodingPlan<SourceRequest>,
-    scrubbing: RenderOptions['scrubbing'],
-  ): Promise<void> {
-    const {stills} = this.dependencies;
-    const visible = await this.locateRequests(requests);
-    const upcoming = await this.locateRequests(
-      plan.upcomingRequests.filter(
-        ({clipId}) => !requests.some(request => request.clipId === clipId),
-      ),
-    );
-    await this.acquireVideoFrames(
-      frames,
-      visible.filter(isVideoRequest),
-      {...plan, upcomingRequests: upcoming.filter(isVideoRequest)},
-      scrubbing,
-    );
-    for (const request of visible) {
-      if (!isVideoRequest(request)) {
-        frames.set(request.clipId, await stills.acquireFrame(request));
-      }
-    }
-    for (const request of upcoming) {
-      if (!isVideoRequest(request)) {
-        stills.prefetchFrame(request);
-      }
-    }
-  }
-
-  private async acquireVideoFrames(
-    frames: Map<string, SourceFrame>,
-    visible: FrameRequest[],
-    plan: DecodingPlan,
-    scrubbing: RenderOptions['scrubbing'],
-  ): Promise<void> {
-    const approximated: FrameRequest[] = [];
-    const exact: FrameRequest[] = [];
-    for (const request of visible) {
-      const nearbyFrame =
-        scrubbing === 'active' &&
-        !this.decoders.isWithinReach(request) &&
-        this.scrubCache.findNearestFrame(request);
-      if (nearbyFrame) {
-        frames.set(request.clipId, nearbyFrame);
-      }
-      (nearbyFrame ? approximated : exact).push(request);
-    }
-    // An approximated clip keeps its decoder for the exact frame that follows.
-    const decoded = await this.decoders.acquireFrames(exact, {
-      ...plan,
-      upcomingRequests: [...approximated, ...plan.upcomingRequests],
-    });
-    exact.forEach((request, index) =>
-      frames.set(request.clipId, decoded[index]),
-    );
-    this.scrubCache.followPositions(
-      scrubbing && visible.length < plan.capacity ? visible : [],
-    );
-  }
-
-  /** Drops the requests whose media is missing; those clips draw a placeholder. */
-  private async locateRequests(
-    requests: SourceRequest[],
-  ): Promise<FrameRequest[]> {
-    const located: FrameRequest[] = [];
-    for (const request of requests) {
-      const path = await this.dependencies.mediaStore.findPath(
-        request.asset.hash,
-      );
-      if (path !== null && !this.unusableHashes.has(request.asset.hash)) {
-        located.push({...request, path});
-      }
-    }
-    return located;
   }
 }
