@@ -136,12 +136,18 @@ export class ExportService implements Exporter {
 
     const frameCount = getExportFrameCount(project, format.fps);
     // The sound is mixed and encoded alongside the picture.
+    const soundController = new AbortController();
+    signal.addEventListener('abort', () => soundController.abort());
     const pendingSoundPath = this.encodeSound(
-      run,
+      {...run, signal: soundController.signal},
       framesToMs(frameCount, format.fps),
       workDirectory,
     );
-    pendingSoundPath.catch(run.abortWithError);
+    pendingSoundPath.catch(error => {
+      if (!soundController.signal.aborted) {
+        run.abortWithError(error);
+      }
+    });
     try {
       let isJoined = false;
       while (!isJoined) {
@@ -157,6 +163,7 @@ export class ExportService implements Exporter {
       if (!hasErrorCode(error, 'unsupportedFormat')) {
         run.abortWithError(error);
       }
+      soundController.abort();
       await Promise.allSettled([pendingSoundPath]);
       throw error;
     }
