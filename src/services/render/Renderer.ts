@@ -5,12 +5,10 @@ import {framesToMs, roundToFrame} from '@/engine/film/time';
 import {drawFrame} from '@/engine/render/drawFrame';
 import {planFrame} from '@/engine/render/planFrame';
 import {listDrawnLayers} from '@/engine/render/plannedItems';
-import type {RenderResources} from '@/engine/render/RenderResources';
 import {
   findSourceUs,
   listSourceRequests,
   listUpcomingRequests,
-  type SourceRequest,
 } from '@/engine/render/sourceRequests';
 import type {SourceFrame} from '@/engine/render/types';
 import {TaskQueue} from '@/utils/TaskQueue';
