@@ -29,7 +29,7 @@ export function sampleGrid(
     const canvas = surface.getCanvas();
     canvas.clear(new Float32Array(4));
     canvas.scale(columnCount / frame.width, rowCount / frame.height);
-    paint.setShader(frame.shader);
+    paint.setShader(frame.getShader());
     canvas.drawPaint(paint);
     surface.flush();
     const info = {

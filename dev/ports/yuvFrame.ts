@@ -1,8 +1,4 @@
-import type {
-  SkImage,
-  SkRuntimeEffect,
-  SkShader,
-} from '@shopify/react-native-skia';
+import type {SkRuntimeEffect, SkShader} from '@shopify/react-native-skia';
 import type {VideoSample} from 'mediabunny';
 import {
   AlphaType,
@@ -24,7 +20,19 @@ const WEIGHTS_BY_MATRIX = new Map([
   ['bt2020-ncl', [0.2627, 0.0593]],
 ]);
 
-const effectsByColorSpace = new Map<string, SkRuntimeEffect>();
+/** The two openings of the conversion shader. Each reads `yuv`. */
+const READ_TWO_PLANES_SKSL = `
+uniform shader lumaPlane;
+uniform shader chromaPlane;
+half4 main(float2 point) {
+  float3 yuv = float3(lumaPlane.eval(point).a, chromaPlane.eval(point).rg);`;
+const READ_PIXEL_PAIRS_SKSL = `
+uniform shader pairs;
+half4 main(float2 point) {
+  float4 pair = pairs.eval(point);
+  float3 yuv = float3(fract(point.x * 0.5) < 0.5 ? pair.b : pair.a, pair.rg);`;
+
+const effectsBySource = new Map<string, SkRuntimeEffect>();
 
 /** The coefficients are literals: a software rasteriser loads each uniform again for every few pixels. */
 function createConversionSource({matrix, fullRange}: ColorSpace): string {
@@ -34,11 +42,8 @@ function createConversionSource({matrix, fullRange}: ColorSpace): string {
   const blueGain = 2 * (1 - blue) * chromaGain;
   const redGain = 2 * (1 - red) * chromaGain;
   return `
-uniform shader lumaPlane;
-uniform shader chromaPlane;
-half4 main(float2 point) {
-  float luma = float(lumaPlane.eval(point).a)${fullRange ? '' : ` * ${255 / 219} - ${16 / 219}`};
-  float2 chroma = float2(chromaPlane.eval(point).rg) - ${128 / 255};
+  float luma = yuv.x${fullRange ? '' : ` * ${255 / 219} - ${16 / 219}`};
+  float2 chroma = yuv.yz - ${128 / 255};
   float3 color = luma + float3(
     ${redGain} * chroma.y,
     dot(chroma, float2(${(-blueGain * blue) / green}, ${(-redGain * red) / green})),
@@ -47,69 +52,70 @@ half4 main(float2 point) {
 }`;
 }
 
-function getConversionEffect(
-  skia: SkiaApi,
-  colorSpace: ColorSpace,
-): SkRuntimeEffect {
-  const key = `${colorSpace.matrix} ${colorSpace.fullRange}`;
+function getEffect(skia: SkiaApi, source: string): SkRuntimeEffect {
   const effect =
-    effectsByColorSpace.get(key) ??
-    skia.RuntimeEffect.Make(createConversionSource(colorSpace))!;
-  effectsByColorSpace.set(key, effect);
+    effectsBySource.get(source) ?? skia.RuntimeEffect.Make(source)!;
+  effectsBySource.set(source, effect);
   return effect;
 }
 
-function createPlaneImage(
-  skia: SkiaApi,
-  {words, width, height, bytesPerRow}: Plane,
-  colorType: ColorType,
-): SkImage {
-  return skia.Image.MakeImage(
-    {width, height, colorType, alphaType: AlphaType.Premul},
-    skia.Data.fromBytes(
-      new Uint8Array(words.buffer, words.byteOffset, words.byteLength),
-    ),
-    bytesPerRow,
-  )!;
-}
-
-/** Wraps the planes as two images and a conversion shader. Chromium's own RGBA copy shifts colours. */
+/**
+ * Wraps the planes as images and a conversion shader, because Chromium's own RGBA copy shifts colours.
+ * It reads `planes` when a shader is first asked for.
+ */
 export function createYuvFrame(
   skia: SkiaApi,
-  {luma, chroma}: YuvPlanes,
+  planes: YuvPlanes,
   colorSpace: ColorSpace,
 ): SourceFrame {
-  const images = [
-    createPlaneImage(skia, luma, ColorType.Alpha_8),
-    createPlaneImage(skia, chroma, ColorType.RGBA_8888),
-  ];
-  const ownedObjects: Disposable[] = [...images];
+  const ownedObjects: Disposable[] = [];
+  const shadersByFilterMode: SkShader[] = [];
 
   function createShader(filterMode: FilterMode): SkShader {
-    const children = images.map((image, index) =>
-      image.makeShaderOptions(
+    function wrapPlane(
+      {words, width, height, bytesPerRow}: Plane,
+      colorType: ColorType,
+      scaleX: number,
+      scaleY: number,
+    ): SkShader {
+      const image = skia.Image.MakeImage(
+        {width, height, colorType, alphaType: AlphaType.Premul},
+        skia.Data.fromBytes(
+          new Uint8Array(words.buffer, words.byteOffset, words.byteLength),
+        ),
+        bytesPerRow,
+      )!;
+      ownedObjects.push(image);
+      return image.makeShaderOptions(
         TileMode.Clamp,
         TileMode.Clamp,
         filterMode,
         MipmapMode.None,
-        skia.Matrix().scale(index + 1, index + 1),
-      ),
-    );
-    const shader = getConversionEffect(skia, colorSpace).makeShaderWithChildren(
-      [],
-      children,
-    );
+        skia.Matrix().scale(scaleX, scaleY),
+      );
+    }
+
+    const isFiltered = filterMode === FilterMode.Linear;
+    const children = isFiltered
+      ? [
+          wrapPlane(planes.luma, ColorType.Alpha_8, 1, 1),
+          wrapPlane(planes.packChroma(), ColorType.RGBA_8888, 2, 2),
+        ]
+      : [wrapPlane(planes.packPixelPairs(), ColorType.RGBA_8888, 2, 1)];
+    const shader = getEffect(
+      skia,
+      (isFiltered ? READ_TWO_PLANES_SKSL : READ_PIXEL_PAIRS_SKSL) +
+        createConversionSource(colorSpace),
+    ).makeShaderWithChildren([], children);
     ownedObjects.push(shader, ...children);
     return shader;
   }
 
-  let nearestShader: SkShader | undefined;
   return {
-    shader: createShader(FilterMode.Linear),
-    getNearestShader: () =>
-      (nearestShader ??= createShader(FilterMode.Nearest)),
-    width: luma.width,
-    height: luma.height,
+    getShader: (filterMode = FilterMode.Linear) =>
+      (shadersByFilterMode[filterMode] ??= createShader(filterMode)),
+    width: planes.luma.width,
+    height: planes.luma.height,
     rotation: 0,
     mirrored: false,
     release: () => ownedObjects.forEach(object => object.dispose()),

@@ -11,10 +11,13 @@ export interface Plane extends Size {
   bytesPerRow: number;
 }
 
+/** The packed planes share one buffer, so each is valid until the next is packed. */
 export interface YuvPlanes {
   luma: Plane;
   /** RGBA at half the size: blue chroma in the first channel, red chroma in the second. */
-  chroma: Plane;
+  packChroma(): Plane;
+  /** RGBA at half the width: the same two channels, then the luma of the left and the right pixel. */
+  packPixelPairs(): Plane;
 }
 
 function alignRow(byteCount: number): number {
@@ -80,6 +83,40 @@ function interleaveChroma(
   };
 }
 
+/** With no filtering, this leaves a single texture sample per pixel. */
+function interleavePixelPairs(
+  luma: Plane,
+  blue: Plane,
+  red: Plane,
+  target: Plane['words'],
+): Plane {
+  const [lumaWords, blueWords, redWords] = [luma.words, blue.words, red.words];
+  const wordCount = Math.ceil(luma.width / 8);
+  let index = 0;
+  for (let y = 0; y < luma.height; y++) {
+    let lumaIndex = (y * luma.bytesPerRow) >> 2;
+    const start = (Math.min(y >> 1, blue.height - 1) * blue.bytesPerRow) >> 2;
+    for (let x = start; x < start + wordCount; x++) {
+      const blues = blueWords[x];
+      const reds = redWords[x];
+      const evenPairs = (blues & EVEN_BYTES) | ((reds & EVEN_BYTES) << 8);
+      const oddPairs = ((blues >> 8) & EVEN_BYTES) | (reds & ~EVEN_BYTES);
+      const left = lumaWords[lumaIndex++];
+      const right = lumaWords[lumaIndex++];
+      target[index++] = (evenPairs & 0xffff) | (left << 16);
+      target[index++] = (oddPairs & 0xffff) | (left & ~0xffff);
+      target[index++] = (evenPairs >>> 16) | (right << 16);
+      target[index++] = (oddPairs >>> 16) | (right & ~0xffff);
+    }
+  }
+  return {
+    words: target.subarray(0, index),
+    width: Math.ceil(luma.width / 2),
+    height: luma.height,
+    bytesPerRow: 16 * wordCount,
+  };
+}
+
 /** Reads the I420 samples of one video into one reused buffer. */
 export class PlaneReader {
   private buffer = new ArrayBuffer(0);
@@ -100,10 +137,14 @@ export class PlaneReader {
     ) {
       [luma, blue, red] = [luma, blue, red].map(halvePlaneInPlace);
     }
-    return {luma, chroma: interleaveChroma(blue, red, spareWords)};
+    return {
+      luma,
+      packChroma: () => interleaveChroma(blue, red, spareWords),
+      packPixelPairs: () => interleavePixelPairs(luma, blue, red, spareWords),
+    };
   }
 
-  /** The three planes, followed by room for the interleaved chroma. */
+  /** The three planes, followed by room for a packed one. */
   private layOutPlanes(size: Size): {
     planes: Plane[];
     spareWords: Plane['words'];
@@ -116,8 +157,8 @@ export class PlaneReader {
     const [lumaBytes, chromaBytes] = layouts.map(
       ({bytesPerRow, height}) => bytesPerRow * height,
     );
-    if (this.buffer.byteLength < lumaBytes + 6 * chromaBytes) {
-      this.buffer = new ArrayBuffer(lumaBytes + 6 * chromaBytes);
+    if (this.buffer.byteLength < lumaBytes + 10 * chromaBytes) {
+      this.buffer = new ArrayBuffer(lumaBytes + 10 * chromaBytes);
     }
     let spareWords = new Int32Array(this.buffer);
     const planes = layouts.map(layout => {

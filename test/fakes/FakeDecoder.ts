@@ -79,7 +79,7 @@ export class FakeDecoder {
         );
         shaders.push(shader);
         return {
-          shader,
+          getShader: () => shader,
           width,
           height,
           rotation: 0,

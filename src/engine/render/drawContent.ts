@@ -11,7 +11,7 @@ import {isNearlyInteger} from '@/utils/math';
 import {createShaderPaint} from './effects/blend';
 import {applyGrade} from './effects/grade';
 import {transformShader} from './shaders';
-import {BlendMode} from './skiaEnums';
+import {BlendMode, FilterMode} from './skiaEnums';
 import type {
   DrawContext,
   LayerPainter,
@@ -83,8 +83,8 @@ export function chooseFrameShader(
   frame: SourceFrame,
   matrix: Matrix3,
 ): SkShader {
-  return (
-    (mapsPixelsOneToOne(matrix) && frame.getNearestShader?.()) || frame.shader
+  return frame.getShader(
+    mapsPixelsOneToOne(matrix) ? FilterMode.Nearest : FilterMode.Linear,
   );
 }
 
@@ -98,7 +98,9 @@ function shadeFrame(
   const matrix = multiplyMatrix3(getOutputMatrix(layer, context), toLayerPlane);
   const toFramePixels = invertMatrix3(toLayerPlane);
   const bounds = toFramePixels && projectBounds(layerBounds, toFramePixels);
-  const source = isDirect ? chooseFrameShader(frame, matrix) : frame.shader;
+  const source = isDirect
+    ? chooseFrameShader(frame, matrix)
+    : frame.getShader();
   return (
     toFramePixels &&
     bounds && {

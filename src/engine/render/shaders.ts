@@ -11,33 +11,23 @@ const PASS_THROUGH_SKSL = `
 uniform shader source;
 half4 main(float2 point) { return source.eval(point); }`;
 
-function createImageShader(
-  image: SkImage,
-  filterMode = FilterMode.Linear,
-): SkShader {
-  return image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    filterMode,
-    MipmapMode.None,
-  );
-}
-
 /** Wraps an upright `image` as a frame. Releasing the frame disposes the image. */
 export function createImageFrame(image: SkImage): SourceFrame {
-  const shader = createImageShader(image);
-  let nearestShader: SkShader | undefined;
+  const shadersByFilterMode: SkShader[] = [];
   return {
-    shader,
-    getNearestShader: () =>
-      (nearestShader ??= createImageShader(image, FilterMode.Nearest)),
+    getShader: (filterMode = FilterMode.Linear) =>
+      (shadersByFilterMode[filterMode] ??= image.makeShaderOptions(
+        TileMode.Clamp,
+        TileMode.Clamp,
+        filterMode,
+        MipmapMode.None,
+      )),
     width: image.width(),
     height: image.height(),
     rotation: 0,
     mirrored: false,
     release() {
-      shader.dispose();
-      nearestShader?.dispose();
+      shadersByFilterMode.forEach(shader => shader.dispose());
       image.dispose();
     },
   };
@@ -98,7 +88,7 @@ export function captureOffscreen(
   }
   const snapshot = createImageFrame(surface.makeImageSnapshot());
   return {
-    shader: snapshot.shader,
+    shader: snapshot.getShader(),
     dispose() {
       // Drawing on a surface that has a live snapshot would copy it.
       snapshot.release();

@@ -11,6 +11,7 @@ import type {Matrix3} from '@/engine/geometry/matrix3';
 import type {Matrix4} from '@/engine/geometry/matrix4';
 import type {Rect, Size} from '@/engine/geometry/rect';
 import type {RenderResources} from './RenderResources';
+import type {FilterMode} from './skiaEnums';
 
 export type SkiaApi = typeof Skia;
 
@@ -20,10 +21,11 @@ export interface Disposable {
 
 /** A decoded still or video frame. */
 export interface SourceFrame extends Size {
-  /** Premultiplied sRGB over [0, width] × [0, height], linearly filtered and clamped at the edges. */
-  shader: SkShader;
-  /** The same picture unfiltered, which is cheaper where its pixels map one to one. The frame owns it. */
-  getNearestShader?(): SkShader;
+  /**
+   * Premultiplied sRGB over [0, width] × [0, height], clamped at the edges. The frame owns it.
+   * `Nearest` is cheaper than the default, `Linear`, where its pixels map one to one.
+   */
+  getShader(filterMode?: FilterMode): SkShader;
   /** The clockwise rotation that makes the frame upright. */
   rotation: 0 | 90 | 180 | 270;
   /** Whether the frame is flipped horizontally after the rotation. */

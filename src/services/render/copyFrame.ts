@@ -10,7 +10,7 @@ export function copyFrame(
 ): SourceFrame {
   const surface = resources.surfaces.leaseSurface(frame);
   resources.runInScope(() =>
-    fillWithShader(surface.getCanvas(), frame.shader, resources),
+    fillWithShader(surface.getCanvas(), frame.getShader(), resources),
   );
   surface.flush();
   const copy = createImageFrame(surface.makeImageSnapshot());

@@ -43,7 +43,7 @@ function getSceneryFrame(
     }),
   );
   return {
-    shader,
+    getShader: () => shader,
     width,
     height,
     rotation: 0,

@@ -71,7 +71,11 @@ export const mediaPainter: ShaderPainter = {
   createShader(layer, context) {
     const placed = findPlacedFrame(layer, context);
     return placed
-      ? transformShader(placed.frame.shader, placed.matrix, context.resources)
+      ? transformShader(
+          placed.frame.getShader(),
+          placed.matrix,
+          context.resources,
+        )
       : createEffectShader(MISSING_MEDIA_SKSL, [], [], context.resources);
   },
 };

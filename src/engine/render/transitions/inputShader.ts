@@ -82,7 +82,7 @@ function createPictureShader(
           placed.frame,
           multiplyMatrix3(getOutputMatrix(layer, context), placed.matrix),
         )
-      : placed.frame.shader;
+      : placed.frame.getShader();
     const toFrameUnits = multiplyMatrix3(
       TO_FRAME_UNITS,
       multiplyMatrix3(layer.matrix, placed.matrix),
