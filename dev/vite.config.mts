@@ -79,12 +79,14 @@ export default defineConfig(({mode}) => {
       ],
     },
     optimizeDeps: {
+      entries: ['**/*.html', 'ports/worker/main.ts'],
       rolldownOptions: {
         resolve: {extensions: EXTENSIONS},
         transform: {define},
         plugins: [inlineLibraryImages()],
       },
     },
+    worker: {format: 'es'},
     server: {host: '127.0.0.1'},
     build: {
       outDir: path.join(ROOT_DIRECTORY, '.cache/web'),

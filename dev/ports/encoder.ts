@@ -1,5 +1,6 @@
 import type {SkSurface} from '@shopify/react-native-skia';
-import {VideoSample, VideoSampleSource, canEncodeVideo} from 'mediabunny';
+import {transfer} from 'comlink';
+import {BYTES_PER_PIXEL} from '@/engine/render/SurfacePool';
 import type {
   EncoderPort,
   PartWriter,
@@ -7,78 +8,48 @@ import type {
 } from '@/services/ports/media';
 import {PortError} from '@/services/ports/PortError';
 import {simulation} from '../simulation';
-import {assembleParts} from './assembleParts';
-import {encodeSound} from './encodeSound';
 import {withPortErrors} from './errors';
-import {createMp4Output} from './mediaOutput';
-import {PixelReader} from './PixelReader';
-import {submitToGpu} from './webGl';
+import {mediaWorker} from './mediaWorker';
+import {getWritableFileHandle} from './opfs';
+import {readBottomUp, submitToGpu} from './webGl';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
-const CODEC_NAMES = {h264: 'avc', hevc: 'hevc'} as const;
-
-/** Chromium converts RGB to the YUV range that the frame is tagged with, and by default to full range. */
-const LIMITED_BT709: VideoColorSpaceInit = {
-  primaries: 'bt709',
-  transfer: 'bt709',
-  matrix: 'rgb',
-  fullRange: false,
-};
-
-function supportsFormat({
-  codec,
-  width,
-  height,
-  bitrate,
-}: VideoFormat): Promise<boolean> {
-  return canEncodeVideo(CODEC_NAMES[codec], {width, height, bitrate});
-}
+/** The most frames that can be on their way to the encoder. */
+const BUFFER_COUNT = 3;
 
 async function openPart(
   path: string,
   format: VideoFormat,
 ): Promise<PartWriter> {
-  const {codec, width, height, fps, bitrate} = format;
-  if (!(await supportsFormat(format))) {
+  const {codec, width, height} = format;
+  if (!(await mediaWorker.supportsFormat(format))) {
     throw new PortError(
       'unsupportedFormat',
       `cannot encode ${codec} at ${width}×${height}`,
     );
   }
-  const output = await createMp4Output(path);
-  const source = new VideoSampleSource({
-    codec: CODEC_NAMES[codec],
-    bitrate,
-    keyFrameInterval: 1,
-  });
-  output.addVideoTrack(source, {frameRate: fps});
-  await output.start();
-
-  const reader = new PixelReader();
-  let pendingDraw: Promise<void> | undefined;
+  const part = await mediaWorker.openPartEncoder(
+    await getWritableFileHandle(path),
+    format,
+  );
+  const buffers: Promise<Uint8Array>[] = Array.from(
+    {length: BUFFER_COUNT},
+    async () => new Uint8Array(width * height * BYTES_PER_PIXEL),
+  );
   let pendingFrame: {surface: SkSurface; indexInPart: number} | undefined;
 
-  async function encodePendingFrame(nextSurface?: SkSurface): Promise<void> {
-    if (!pendingFrame) {
-      return;
+  async function encodePendingFrame(): Promise<void> {
+    if (pendingFrame) {
+      const pixels = await buffers.shift()!;
+      readBottomUp(pendingFrame.surface, pixels);
+      const returned = part.addPixels(
+        transfer(pixels, [pixels.buffer]),
+        pendingFrame.indexInPart,
+      );
+      // The call that needs this buffer reports a failure.
+      returned.catch(() => undefined);
+      buffers.push(returned);
     }
-    await pendingDraw;
-    reader.readSurface(pendingFrame.surface);
-    // A readback waits for all that was submitted before it, so the next frame is submitted only now.
-    if (nextSurface) {
-      pendingDraw = submitToGpu(nextSurface);
-    }
-    const sample = new VideoSample(
-      new VideoFrame(reader.getBytes(), {
-        format: 'RGBX',
-        codedWidth: width,
-        codedHeight: height,
-        colorSpace: LIMITED_BT709,
-        timestamp: 0,
-      }),
-      {timestamp: pendingFrame.indexInPart / fps, duration: 1 / fps},
-    );
-    await source.add(sample).finally(() => sample.close());
   }
 
   return withPortErrors<PartWriter>({
@@ -89,25 +60,35 @@ async function openPart(
           'the encoder is unavailable in the background',
         );
       }
-      await encodePendingFrame(surface);
+      // A readback waits for all that was submitted before it.
+      await encodePendingFrame();
+      submitToGpu(surface);
       pendingFrame = {surface, indexInPart};
       await yieldToEventLoop();
     },
     async finish() {
       await encodePendingFrame();
-      reader.dispose();
-      await output.finalize();
+      await Promise.all(buffers.splice(0));
+      await part.finish();
     },
-    async abort() {
-      reader.dispose();
-      await output.cancel().catch(() => undefined);
-    },
+    abort: () => part.abort(),
   });
 }
 
 export const encoder = withPortErrors<EncoderPort>({
-  supportsFormat,
+  supportsFormat: format => mediaWorker.supportsFormat(format),
   openPart,
-  encodeSound,
-  assembleParts,
+  encodeSound: async (pcmPath, soundPath, signal) =>
+    mediaWorker.encodeSound(
+      pcmPath,
+      await getWritableFileHandle(soundPath),
+      signal,
+    ),
+  assembleParts: async (partPaths, soundPath, outputPath, signal) =>
+    mediaWorker.assembleParts(
+      partPaths,
+      soundPath,
+      await getWritableFileHandle(outputPath),
+      signal,
+    ),
 });

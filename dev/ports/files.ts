@@ -1,10 +1,10 @@
-import {transfer, wrap} from 'comlink';
+import {transfer} from 'comlink';
 import {createSHA256} from 'hash-wasm';
 import type {FilesPort} from '@/services/ports/storage';
 import {TaskQueue} from '@/utils/TaskQueue';
 import {simulation} from '../simulation';
-import type {appendInPlace} from './appendWorker';
 import {withPortErrors} from './errors';
+import {mediaWorker} from './mediaWorker';
 import {
   getDirectoryHandle,
   getFileHandle,
@@ -15,9 +15,6 @@ import {
 } from './opfs';
 
 const appendQueue = new TaskQueue();
-const appendInWorker = wrap<typeof appendInPlace>(
-  new Worker(new URL('./appendWorker.ts', import.meta.url), {type: 'module'}),
-);
 
 interface MovableFileHandle extends FileSystemFileHandle {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -100,7 +97,7 @@ export const files = withPortErrors<FilesPort>({
   appendBytes(path, bytes) {
     const copy = bytes.slice();
     return appendQueue.runTask(async () =>
-      appendInWorker(
+      mediaWorker.appendBytes(
         await getWritableFileHandle(path),
         transfer(copy, [copy.buffer]),
       ),

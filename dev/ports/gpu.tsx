@@ -1,10 +1,8 @@
-import type {SkSurface} from '@shopify/react-native-skia';
 import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import {JsiSkSurface} from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import canvasKitWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import type {CSSProperties} from 'react';
-import {AlphaType, ColorType} from '@/engine/render/skiaEnums';
 import type {GpuPort, Viewport} from '@/services/ports/graphics';
 import {PortError} from '@/services/ports/PortError';
 import {PixelReader, createImageInfo} from './PixelReader';
@@ -18,16 +16,6 @@ const CANVAS_STYLE: CSSProperties = {
   height: '100%',
   pointerEvents: 'none',
 };
-
-/** Returns once `surface` has been drawn, which a readback must wait for. */
-export function waitForGpu(surface: SkSurface): void {
-  surface.getCanvas().readPixels(0, 0, {
-    width: 1,
-    height: 1,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
-  });
-}
 
 /** Each viewport is an sRGB 2D canvas, so the page needs one WebGL context however many there are. */
 function createViewport(): Viewport {

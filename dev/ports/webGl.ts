@@ -1,22 +1,46 @@
 import type {SkSurface} from '@shopify/react-native-skia';
 import type {GrDirectContext} from 'canvaskit-wasm';
+import {AlphaType, ColorType} from '@/engine/render/skiaEnums';
 import {PortError} from '@/services/ports/PortError';
-import {yieldToEventLoop} from './yieldToEventLoop';
-
-const FENCE_POLL_MS = 1;
 
 const webGlCanvas = new OffscreenCanvas(1, 1);
 
-/** Has the GPU draw `surface`, and resolves once it has. Meanwhile other tasks can run. */
-export async function submitToGpu(surface: SkSurface): Promise<void> {
-  const gl = webGlCanvas.getContext('webgl2')!;
+function getGl(): WebGL2RenderingContext {
+  return webGlCanvas.getContext('webgl2')!;
+}
+
+/** Has the GPU start drawing `surface`. */
+export function submitToGpu(surface: SkSurface): void {
   surface.flush();
-  const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0)!;
-  gl.flush();
-  while (gl.getSyncParameter(fence, gl.SYNC_STATUS) === gl.UNSIGNALED) {
-    await yieldToEventLoop(FENCE_POLL_MS);
+  getGl().flush();
+}
+
+/** Returns once `surface` has been drawn, with its framebuffer bound. */
+export function waitForGpu(surface: SkSurface): void {
+  surface.getCanvas().readPixels(0, 0, {
+    width: 1,
+    height: 1,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Premul,
+  });
+}
+
+/** Reads RGBA with the bottom row first. Skia's own readback clears and flips a second copy. */
+export function readBottomUp(surface: SkSurface, pixels: Uint8Array): void {
+  const gl = getGl();
+  waitForGpu(surface);
+  gl.readPixels(
+    0,
+    0,
+    surface.width(),
+    surface.height(),
+    gl.RGBA,
+    gl.UNSIGNED_BYTE,
+    pixels,
+  );
+  if (gl.isContextLost()) {
+    throw new PortError('failed', 'the WebGL context was lost');
   }
-  gl.deleteSync(fence);
 }
 
 /**
@@ -40,6 +64,6 @@ export function createSkiaContext(): GrDirectContext {
   if (!context) {
     throw new PortError('failed', 'WebGL 2 is unavailable');
   }
-  keepAtlasPageExact(webGlCanvas.getContext('webgl2')!);
+  keepAtlasPageExact(getGl());
   return context;
 }

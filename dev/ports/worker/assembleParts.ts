@@ -5,7 +5,7 @@ import {
   type Input,
   type Output,
 } from 'mediabunny';
-import {openInput, withInput} from './mediaInput';
+import {openInput, withInput} from '../mediaInput';
 import {writeMp4File} from './mediaOutput';
 
 /** A part is read once, forward, so it needs no cache. */
@@ -61,7 +61,7 @@ async function addSoundTrack(
 export async function assembleParts(
   partPaths: string[],
   soundPath: string | null,
-  outputPath: string,
+  outputFile: FileSystemFileHandle,
   signal: AbortSignal,
 ): Promise<void> {
   const codec = await withInput(
@@ -71,7 +71,7 @@ export async function assembleParts(
   );
   const sound =
     soundPath === null ? null : await openInput(soundPath, PART_SOURCE_OPTIONS);
-  await writeMp4File(outputPath, {}, async output => {
+  await writeMp4File(outputFile, {}, async output => {
     const videoSource = new EncodedVideoPacketSource(codec!);
     output.addVideoTrack(videoSource);
     const addSoundUntil = sound && (await addSoundTrack(sound, output));

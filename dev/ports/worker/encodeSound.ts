@@ -4,22 +4,21 @@ import {
   CHANNEL_COUNT,
   SAMPLE_RATE,
 } from '@/engine/sound/pcmFormat';
-import {writeMp4File} from './mediaOutput';
-import {openFile} from './opfs';
+import {FRAGMENTED, writeMp4File} from './mediaOutput';
+import {openFile} from '../opfs';
 
 const AAC_BITRATE = 192_000;
 const PCM_BYTES_PER_SECOND = SAMPLE_RATE * BYTES_PER_PCM_FRAME;
 
 export async function encodeSound(
   pcmPath: string,
-  soundPath: string,
+  soundFile: FileSystemFileHandle,
   signal: AbortSignal,
 ): Promise<void> {
   const {registerAacEncoder} = await import('@mediabunny/aac-encoder');
   registerAacEncoder();
   const file = await openFile(pcmPath);
-  // The muxer keeps no sample table for a fragmented file.
-  await writeMp4File(soundPath, {fastStart: 'fragmented'}, async output => {
+  await writeMp4File(soundFile, FRAGMENTED, async output => {
     const source = new AudioSampleSource({codec: 'aac', bitrate: AAC_BITRATE});
     output.addAudioTrack(source);
     await output.start();
