@@ -1,5 +1,6 @@
 import {getFrameSize} from '@/engine/film/frameSize';
 import {planLayer} from '@/engine/render/planLayer';
+import {animateText} from '@/engine/text/animate/animateText';
 import {getTextScene} from '@/engine/text/scene/textScene';
 import {buildClip, buildProject} from './films';
 import {findPixels} from './pixels';
@@ -45,4 +46,9 @@ export async function prepareTitle(app, project) {
     scene: getTextScene(clip.payload, context),
     planAt: timeMs => planLayer(project, lane, clip, timeMs),
   };
+}
+
+/** The frame with one op per letter and pass, also where the letters rest. */
+export function animateEachLetter(scene, layer, {frameSize}) {
+  return animateText({...scene, canLettersRest: false}, layer, frameSize, 0);
 }

@@ -3,14 +3,19 @@ import {FILM_FONTS} from '@/data/fonts';
 import {TEXT_FAMILIES, TEXT_PRESETS} from '@/data/textPresets';
 import {ASPECTS} from '@/engine/film/constants';
 import {textPainter} from '@/engine/render/layers/textPainter';
-import {animateText} from '@/engine/text/animate/animateText';
 import {drawTextFrame} from '@/engine/text/draw/drawTextFrame';
 import {getTemplate} from '@/engine/text/presets';
 import {getOutStartMs} from '@/engine/text/scene/timing';
 import {getMaxError} from '../helpers/pixels';
 import {readSurface} from '../helpers/skia';
 import {createTestApp} from '../helpers/testApp';
-import {TITLE_MS, buildTitleFilm, findInk, prepareTitle} from '../helpers/text';
+import {
+  TITLE_MS,
+  animateEachLetter,
+  buildTitleFilm,
+  findInk,
+  prepareTitle,
+} from '../helpers/text';
 
 const SIXTY_LETTERS =
   'The quick brown fox jumps over the lazy dog and runs back into the forest.';
@@ -184,7 +189,7 @@ test('every preset shows all its words sharp and unhidden during the hold', asyn
       buildTitleFilm({presetId: id}),
     );
     return listHoldTimes(scene, 3).map(timeMs => {
-      const frame = animateText(scene, planAt(timeMs), context.frameSize, 0);
+      const frame = animateEachLetter(scene, planAt(timeMs), context);
       const faces = frame.ops
         .filter(op => op.isFace)
         .map(op => ({...op, color: MAGENTA, gradient: null}));
@@ -265,8 +270,7 @@ test('every colour slot of every preset is drawn', async () => {
       const {scene, context, planAt} = await prepareTitle(app, film);
       return [...MOMENTS_MS, 1400]
         .flatMap(
-          timeMs =>
-            animateText(scene, planAt(timeMs), context.frameSize, 0).ops,
+          timeMs => animateEachLetter(scene, planAt(timeMs), context).ops,
         )
         .map(op => op.gradient?.colors ?? op.color)
         .join();

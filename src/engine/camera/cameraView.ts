@@ -1,4 +1,4 @@
-import {evaluateProperty} from '@/engine/film/animation';
+import {evaluateProperty, getPropertyRate} from '@/engine/film/animation';
 import type {Aspect} from '@/engine/film/constants';
 import type {Clip} from '@/engine/film/model';
 import {
@@ -17,6 +17,8 @@ export interface CameraView {
   restDistance: number;
   /** The camera's own z in the scene. */
   z: number;
+  /** In project pixels per frame. */
+  dollyRate: number;
 }
 
 /** A positive orbit moves the camera to the right, and a positive tilt moves it up. */
@@ -59,6 +61,7 @@ export function createCameraView(
     ],
     restDistance,
     z: slideX * right[2] + slideY * down[2] - originDistance * forward[2],
+    dollyRate: getPropertyRate(camera, 'dolly', clipFrame),
   };
 }
 
@@ -79,7 +82,11 @@ export function projectLayer(
     0, 0, Math.hypot(a, c), getLayerZ(layer),
     0, 0, 0, 1,
   ]);
-  return {...layer, projection, matrix: flattenMatrix4(projection)};
+  const matrix = flattenMatrix4(projection);
+  const approachRate =
+    (view.dollyRate - getPropertyRate(layer.clip, 'posZ', layer.clipFrame)) /
+    (matrix[8] * view.restDistance);
+  return {...layer, projection, matrix, approachRate};
 }
 
 /** The distance of a projected layer's centre along the lens's axis. */

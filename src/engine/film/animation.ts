@@ -6,6 +6,7 @@ import type {Clip, Keyframe} from './model';
 import {FRAME_EPSILON} from './time';
 
 const EMPTY_TRACK: readonly Keyframe[] = [];
+const RATE_STEP_FRAMES = 0.1;
 
 const groupByProperty = memoizeByIdentity((keyframes: readonly Keyframe[]) => {
   const tracks = new Map<string, Keyframe[]>();
@@ -75,4 +76,17 @@ export function evaluateProperty(
     (clipFrame - left.frame) / (right.frame - left.frame),
   );
   return lerp(left.value, right.value, applyEasing(left, progress));
+}
+
+/** The change of `property` per frame, just after `clipFrame`. */
+export function getPropertyRate(
+  clip: Clip,
+  property: KeyframeProperty,
+  clipFrame: number,
+): number {
+  return getTrack(clip, property).length < 2
+    ? 0
+    : (evaluateProperty(clip, property, clipFrame + RATE_STEP_FRAMES) -
+        evaluateProperty(clip, property, clipFrame)) /
+        RATE_STEP_FRAMES;
 }

@@ -66,11 +66,21 @@ export function transformPoint(m: Matrix3, {x, y}: Point): Point {
   };
 }
 
+export function hasPerspective(m: Matrix3): boolean {
+  return m[6] !== 0 || m[7] !== 0;
+}
+
+/** How much `m` enlarges the longer of its two axes, at the origin. */
+export function getMaxScale(m: Matrix3): number {
+  return (
+    Math.max(Math.hypot(m[0], m[3]), Math.hypot(m[1], m[4])) / Math.abs(m[8])
+  );
+}
+
 /** Whether `m` maps every upright rectangle to an upright rectangle. */
 export function isAxisAligned(m: Matrix3): boolean {
   return (
-    m[6] === 0 &&
-    m[7] === 0 &&
+    !hasPerspective(m) &&
     ((m[1] === 0 && m[3] === 0) || (m[0] === 0 && m[4] === 0))
   );
 }

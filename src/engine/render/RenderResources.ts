@@ -6,7 +6,6 @@ import type {
 } from '@shopify/react-native-skia';
 import type {Size} from '@/engine/geometry/rect';
 import {LruCache} from '@/utils/LruCache';
-import type {OffscreenCapture} from './shaders';
 import {BYTES_PER_PIXEL, SurfacePool} from './SurfacePool';
 import type {Disposable, SkiaApi} from './types';
 
@@ -23,10 +22,12 @@ export class RenderResources {
   private readonly cachedObjects = new LruCache<unknown, Disposable>(value =>
     value.dispose(),
   );
-  private readonly cachedCaptures = new LruCache<string, OffscreenCapture>(
-    capture => capture.dispose(),
+  private readonly cachedCaptures = new LruCache<string, Disposable>(capture =>
+    capture.dispose(),
   );
   private readonly scopedObjects: Disposable[] = [];
+  /** Of the captures that this frame has used. */
+  private usedCaptureBytes = 0;
 
   constructor(
     readonly skia: SkiaApi,
@@ -61,19 +62,17 @@ export class RenderResources {
   }
 
   /** Keeps a rendered picture of `size` across frames. */
-  getCachedCapture(
+  getCachedCapture<Capture extends Disposable>(
     key: string,
     size: Size,
-    createCapture: () => OffscreenCapture,
-  ): OffscreenCapture {
-    let capture = this.cachedCaptures.get(key);
+    createCapture: () => Capture,
+  ): Capture {
+    const byteCount = size.width * size.height * BYTES_PER_PIXEL;
+    this.usedCaptureBytes += byteCount;
+    let capture = this.cachedCaptures.get(key) as Capture | undefined;
     if (!capture) {
       capture = createCapture();
-      this.cachedCaptures.add(
-        key,
-        capture,
-        size.width * size.height * BYTES_PER_PIXEL,
-      );
+      this.cachedCaptures.add(key, capture, byteCount);
     }
     return capture;
   }
@@ -103,7 +102,12 @@ export class RenderResources {
   /** Call between frames. */
   trimCaches(maxIdleFrameCount?: number): void {
     this.cachedObjects.trimToCost(MAX_CACHED_OBJECT_COUNT, maxIdleFrameCount);
-    this.cachedCaptures.trimToCost(MAX_CAPTURE_BYTES, maxIdleFrameCount);
-    this.surfaces.trimToBytes(MAX_SCRATCH_BYTES);
+    // Evicting a capture that is on screen would have it drawn again in every frame.
+    this.cachedCaptures.trimToCost(
+      Math.max(MAX_CAPTURE_BYTES, this.usedCaptureBytes),
+      maxIdleFrameCount,
+    );
+    this.usedCaptureBytes = 0;
+    this.surfaces.trimToBytes(MAX_SCRATCH_BYTES, maxIdleFrameCount);
   }
 }

@@ -6,6 +6,8 @@ export const BYTES_PER_PIXEL = 4;
 interface PooledSurface extends Size {
   surface: SkSurface;
   isLeased: boolean;
+  /** The number of trims since it was returned. */
+  idleTrimCount: number;
 }
 
 /** Scratch surfaces, reused by exact size. A leased surface holds stale pixels. */
@@ -24,7 +26,13 @@ export class SurfacePool {
       index < 0
         ? this.createSurface({width, height})
         : this.entries.splice(index, 1)[0].surface;
-    this.entries.push({surface, width, height, isLeased: true});
+    this.entries.push({
+      surface,
+      width,
+      height,
+      isLeased: true,
+      idleTrimCount: 0,
+    });
     return surface;
   }
 
@@ -43,13 +51,19 @@ export class SurfacePool {
     );
   }
 
-  trimToBytes(maxBytes: number): void {
-    while (this.getByteCount() > maxBytes) {
-      const index = this.entries.findIndex(entry => !entry.isLeased);
-      if (index < 0) {
-        return;
+  /** Also frees the surfaces that have gone unused for more than `maxIdleTrimCount` earlier trims. */
+  trimToBytes(maxBytes: number, maxIdleTrimCount = Infinity): void {
+    let excessBytes = this.getByteCount() - maxBytes;
+    this.entries = this.entries.filter(entry => {
+      if (
+        entry.isLeased ||
+        (excessBytes <= 0 && entry.idleTrimCount++ <= maxIdleTrimCount)
+      ) {
+        return true;
       }
-      this.entries.splice(index, 1)[0].surface.dispose();
-    }
+      excessBytes -= entry.width * entry.height * BYTES_PER_PIXEL;
+      entry.surface.dispose();
+      return false;
+    });
   }
 }

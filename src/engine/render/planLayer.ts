@@ -34,6 +34,7 @@ export function planLayer(
       evaluateProperty(clip, 'rotation', clipFrame),
     ),
     projection: null,
+    approachRate: 0,
     blur: clip.blur,
     mask: null,
   };

@@ -65,6 +65,7 @@ export function transformShader(
 }
 
 export interface OffscreenCapture extends Disposable {
+  image: SkImage;
   shader: SkShader;
 }
 
@@ -86,8 +87,10 @@ export function captureOffscreen(
   } finally {
     canvas.restoreToCount(saveCount);
   }
-  const snapshot = createImageFrame(surface.makeImageSnapshot());
+  const image = surface.makeImageSnapshot();
+  const snapshot = createImageFrame(image);
   return {
+    image,
     shader: snapshot.getShader(),
     dispose() {
       // Drawing on a surface that has a live snapshot would copy it.

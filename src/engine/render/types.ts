@@ -55,6 +55,8 @@ export interface PlannedLayer {
   matrix: Matrix3;
   /** From the layer's 3D space to the frame when the camera sees it; null when it is flat. */
   projection: Matrix4 | null;
+  /** The share of its distance by which it nears the camera, per frame. */
+  approachRate: number;
   /** The clip's blur combined with the depth of field, in project pixels. */
   blur: number;
   mask: PlannedMask | null;

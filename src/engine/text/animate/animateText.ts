@@ -1,3 +1,4 @@
+import {getMaxScale} from '@/engine/geometry/matrix3';
 import type {Size} from '@/engine/geometry/rect';
 import type {PlannedLayer} from '@/engine/render/types';
 import {
@@ -10,13 +11,17 @@ import {
   isMirrored,
 } from '@/engine/text/motion/space';
 import {isRevealed} from '@/engine/text/presets';
-import type {Piece} from '@/engine/text/scene/pieces';
 import type {TextScene} from '@/engine/text/scene/textScene';
 import {getOutStartMs, getTextEndMs} from '@/engine/text/scene/timing';
 import {animatePass, turnTowardViewer} from './animatePass';
 import {animateShapes} from './animateShapes';
 import {addWipe, type DrawOp} from './drawOps';
-import {evaluatePiece, type TextState} from './pieceState';
+import {evaluatePiece, type PieceState, type TextState} from './pieceState';
+import {
+  areLettersResting,
+  getRestingOp,
+  prefersPicture,
+} from './restingLetters';
 
 export interface TextFrame {
   /** In drawing order. */
@@ -25,14 +30,13 @@ export interface TextFrame {
   opacity: number;
   /** Output pixels per unit of the layer's plane. */
   pixelScale: number;
+  /** Whether resting letters are better drawn from a kept picture. */
+  prefersPicture: boolean;
 }
-
-const stillFrames = new WeakMap<TextScene, TextFrame>();
 
 function createClock(
   {timing}: TextScene,
-  {clip, fps}: PlannedLayer,
-  timeMs: number,
+  {clip, fps, contentTimeMs: timeMs}: PlannedLayer,
 ): MotionClock {
   const endMs = getTextEndMs(clip, fps);
   const outStartMs = getOutStartMs(timing, endMs);
@@ -49,23 +53,17 @@ function createClock(
 function createTextState(
   scene: TextScene,
   layer: PlannedLayer,
-  timeMs: number,
   frameSize: Size,
-  outputScale: number,
+  pixelScale: number,
 ): TextState {
   const {matrix, clip} = layer;
-  const clock = createClock(scene, layer, timeMs);
+  const clock = createClock(scene, layer);
   const pose = evaluateMotion(scene.template.text, scene.subject, clock);
   const space = applyPose(
     createLayerSpace(layer, frameSize),
     pose,
     scene.pivot,
   );
-  const layerScale =
-    Math.max(
-      Math.hypot(matrix[0], matrix[3]),
-      Math.hypot(matrix[1], matrix[4]),
-    ) / Math.abs(matrix[8]);
   return {
     scene,
     clock,
@@ -79,38 +77,47 @@ function createTextState(
       scene.pieces[0].line.style.isRtl,
     ),
     isSeenFromBehind: isMirrored(matrix) !== (clip.flipX !== clip.flipY),
-    pixelScale: outputScale * layerScale,
+    pixelScale,
   };
 }
 
-function createFrame(text: TextState, pieces: readonly Piece[]): TextFrame {
+function evaluatePieces(text: TextState): (PieceState | null)[] {
   const {scene, clock} = text;
   const solidPass = scene.passes.find(pass => pass.copies === 'solid');
   const thicknessEm = solidPass
     ? evaluateMotion(solidPass, scene.subject, clock).z
     : 0;
-  const states = pieces.map(piece => {
+  return scene.pieces.map(piece => {
     const state = evaluatePiece(piece, text, clock);
     return state && thicknessEm > 0
       ? turnTowardViewer(state, thicknessEm, text)
       : state;
   });
+}
+
+function listOps(text: TextState): DrawOp[] {
+  const {scene, space, clips} = text;
+  const isResting = areLettersResting(text);
+  const states =
+    isResting && scene.template.shapes.every(({per}) => per !== 'piece')
+      ? []
+      : evaluatePieces(text);
   const ops: DrawOp[] = [];
   const addShapes = (isFront: boolean): void =>
     scene.shapeGroups
       .filter(group => group.template.front === isFront)
       .forEach(group => animateShapes(group, states, text, ops));
   addShapes(false);
-  scene.passes.forEach(pass => animatePass(pass, states, text, ops));
+  if (isResting) {
+    ops.push({...getRestingOp(scene), matrix: space.matrix, clips});
+  } else {
+    scene.passes.forEach(pass => animatePass(pass, states, text, ops));
+  }
   addShapes(true);
-  return {
-    ops,
-    opacity: Math.min(1, text.pose.opacity),
-    pixelScale: text.pixelScale,
-  };
+  return ops;
 }
 
-/** The draw calls of `scene` at the layer's content time. `outputScale` sets only how finely solids and blurs are drawn. */
+/** The draw calls of `scene` at the layer's content time. `outputScale` sets only how finely solids, blurs and pictures are drawn. */
 export function animateText(
   scene: TextScene,
   layer: PlannedLayer,
@@ -119,35 +126,26 @@ export function animateText(
 ): TextFrame {
   const {pieces, plainGlyphs, timing, props} = scene;
   if (pieces.length === 0) {
-    return {ops: [], opacity: 0, pixelScale: 0};
+    return {ops: [], opacity: 0, pixelScale: 0, prefersPicture: false};
   }
+  const pixelScale = outputScale * getMaxScale(layer.matrix);
   if (
-    !plainGlyphs ||
-    (isRevealed(props.revealUnit) && layer.contentTimeMs < timing.inEndMs)
+    plainGlyphs &&
+    (!isRevealed(props.revealUnit) || layer.contentTimeMs >= timing.inEndMs)
   ) {
-    return createFrame(
-      createTextState(
-        scene,
-        layer,
-        layer.contentTimeMs,
-        frameSize,
-        outputScale,
-      ),
-      pieces,
-    );
-  }
-  let frame = stillFrames.get(scene);
-  if (!frame) {
-    const wholeText = {
-      ...pieces[0],
-      glyphs: plainGlyphs,
-      ink: scene.store.layout.ink,
+    const op = getRestingOp(scene);
+    return {
+      ops: [op],
+      opacity: 1,
+      pixelScale,
+      prefersPicture: prefersPicture(scene, layer, op.matrix),
     };
-    frame = createFrame(
-      createTextState(scene, layer, timing.inEndMs, frameSize, 0),
-      [wholeText],
-    );
-    stillFrames.set(scene, frame);
   }
-  return frame;
+  const text = createTextState(scene, layer, frameSize, pixelScale);
+  return {
+    ops: listOps(text),
+    opacity: Math.min(1, text.pose.opacity),
+    pixelScale,
+    prefersPicture: prefersPicture(scene, layer, text.space.matrix),
+  };
 }

@@ -7,6 +7,7 @@ import type {ShapeTemplate} from '@/engine/text/template';
 
 const BLUR_EXTENT_SIGMAS = 3;
 export const MIN_VISIBLE_OPACITY = 1 / 255;
+export const OPAQUE_WHITE = Float32Array.of(1, 1, 1, 1);
 
 export interface GradientFill {
   start: Point;
@@ -31,9 +32,15 @@ export interface Figure {
   seed: number;
 }
 
+/** Every pass of letters that do not move among themselves. */
+export interface RestingLetters {
+  id: number;
+  ops: DrawOp[];
+}
+
 /** One draw call of a text's frame. */
 export interface DrawOp {
-  content: GlyphSet | Figure;
+  content: GlyphSet | Figure | RestingLetters;
   /** The ink of the glyphs or the figure's rectangle, before stroke and blur. */
   rect: Rect;
   matrix: Matrix3;

@@ -2,13 +2,15 @@ import type {SkCanvas} from '@shopify/react-native-skia';
 import {createPlacementMatrix} from '@/engine/geometry/matrix3';
 import type {RenderResources} from '@/engine/render/RenderResources';
 import {BlendMode} from '@/engine/render/skiaEnums';
-import {getLocalBounds, type DrawOp} from '@/engine/text/animate/drawOps';
+import {
+  OPAQUE_WHITE,
+  getLocalBounds,
+  type DrawOp,
+} from '@/engine/text/animate/drawOps';
 import {SHAPING_SIZE} from '@/engine/text/FontRegistry';
 import type {GlyphStore, ParagraphRun} from '@/engine/text/layout/GlyphStore';
 import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
 import {createGradientShader} from './TextPaint';
-
-const OPAQUE_WHITE = Float32Array.of(1, 1, 1, 1);
 
 /** A paragraph's paint is fixed, so opacity, blur and gradients go through a layer of the op's size. */
 export function drawParagraphRuns(

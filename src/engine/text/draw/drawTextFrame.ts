@@ -1,12 +1,7 @@
 import type {SkCanvas} from '@shopify/react-native-skia';
-import {
-  invertMatrix3,
-  multiplyMatrix3,
-  type Matrix3,
-} from '@/engine/geometry/matrix3';
+import {getMaxScale, type Matrix3} from '@/engine/geometry/matrix3';
 import {outsetRect, type Rect} from '@/engine/geometry/rect';
 import type {RenderResources} from '@/engine/render/RenderResources';
-import {ClipOp} from '@/engine/render/skiaEnums';
 import type {TextFrame} from '@/engine/text/animate/animateText';
 import {
   MIN_VISIBLE_OPACITY,
@@ -17,9 +12,11 @@ import {
 import {groupAdjacent} from '@/engine/text/layout/groupAdjacent';
 import {IDENTITY_MATRIX} from '@/engine/text/motion/space';
 import type {TextScene} from '@/engine/text/scene/textScene';
+import {applyClipsAndMatrix} from './applyClipsAndMatrix';
 import {drawFigure} from './drawFigure';
 import {drawParagraphRuns} from './drawParagraphRuns';
 import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
+import {drawLetterPicture, getPictureScale} from './letterPicture';
 import {drawReduced, getReducedScale} from './reducedBlur';
 import {getTextPaint} from './TextPaint';
 
@@ -32,42 +29,14 @@ export function getFrameBounds(frame: TextFrame): Rect {
   return outsetRect(getOpsBounds(frame.ops), INK_MARGIN);
 }
 
-/** Skia takes its slow perspective path for any matrix whose last row is not (0, 0, 1). */
-function normalizeMatrix(matrix: Matrix3): Matrix3 {
-  const w = matrix[8];
-  return w !== 1 && matrix[6] === 0 && matrix[7] === 0
-    ? matrix.map(value => value / w)
-    : matrix;
-}
-
-/** Replaces `from`, the last matrix concatenated to the canvas, with `to`. */
-function changeMatrix(canvas: SkCanvas, from: Matrix3, to: Matrix3): void {
-  if (from === to) {
-    return;
-  }
-  // A singular `from` has already emptied the clip.
-  const inverse = from === IDENTITY_MATRIX ? null : invertMatrix3(from);
-  canvas.concat(normalizeMatrix(inverse ? multiplyMatrix3(inverse, to) : to));
-}
-
-function applyClipsAndMatrix(canvas: SkCanvas, {clips, matrix}: DrawOp): void {
-  let currentMatrix = IDENTITY_MATRIX;
-  for (let index = 0; index < clips.length; index++) {
-    const clip = clips[index];
-    changeMatrix(canvas, currentMatrix, clip.matrix);
-    canvas.clipRect(clip.rect, ClipOp.Intersect, clip.isAntiAliased);
-    currentMatrix = clip.matrix;
-  }
-  changeMatrix(canvas, currentMatrix, matrix);
-}
-
 function drawOps(
   canvas: SkCanvas,
-  ops: readonly DrawOp[],
+  frame: TextFrame,
   opacity: number,
   scene: TextScene,
   resources: RenderResources,
 ): void {
+  const {ops} = frame;
   const textPaint = getTextPaint(resources);
   // Consecutive ops with the same matrix and clips share one save.
   let matrix: Matrix3 | null = null;
@@ -87,6 +56,17 @@ function drawOps(
       }
     }
     const {content} = op;
+    if ('ops' in content) {
+      drawRestingLetters(
+        canvas,
+        op,
+        {...frame, ops: content.ops},
+        opacity,
+        scene,
+        resources,
+      );
+      continue;
+    }
     if ('template' in content) {
       drawFigure(
         canvas,
@@ -126,23 +106,24 @@ function drawOps(
 
 function drawFrameOps(
   canvas: SkCanvas,
-  {ops, pixelScale}: TextFrame,
+  frame: TextFrame,
   opacity: number,
   scene: TextScene,
   resources: RenderResources,
 ): void {
+  const {ops, pixelScale} = frame;
   const getScale = (op: DrawOp): number => getReducedScale(op, pixelScale);
   if (!ops.some(op => op.blurSigma > 0 && getScale(op) > 0)) {
-    return drawOps(canvas, ops, opacity, scene, resources);
+    return drawOps(canvas, frame, opacity, scene, resources);
   }
   const groups = groupAdjacent(ops, (a, b) => getScale(a) === getScale(b));
   if (groups.length > MAX_GROUP_COUNT) {
-    return drawOps(canvas, ops, opacity, scene, resources);
+    return drawOps(canvas, frame, opacity, scene, resources);
   }
   for (const group of groups) {
     const scale = getScale(group[0]);
     const drawGroup = (target: SkCanvas): void =>
-      drawOps(target, group, opacity, scene, resources);
+      drawOps(target, {...frame, ops: group}, opacity, scene, resources);
     if (scale > 0) {
       drawReduced(canvas, group, scale, resources, drawGroup);
     } else {
@@ -151,12 +132,52 @@ function drawFrameOps(
   }
 }
 
-/** Whether passes or plates would show through a translucent face. A shadow may. */
-function hasOverlappingInk({template, props}: TextScene): boolean {
-  return (
-    props.outlineEm > 0 ||
-    template.under.length + template.over.length + template.shapes.length > 0
-  );
+/** `letters` holds the passes that `op` stands for. */
+function drawRestingLetters(
+  canvas: SkCanvas,
+  op: DrawOp,
+  letters: TextFrame,
+  opacity: number,
+  scene: TextScene,
+  resources: RenderResources,
+): void {
+  const pixelScale = letters.pixelScale * getMaxScale(op.matrix);
+  const scale = getPictureScale(pixelScale);
+  const isDrawn =
+    letters.prefersPicture &&
+    drawLetterPicture(canvas, op, opacity, scale, resources, target =>
+      drawFrameOps(
+        target,
+        {...letters, pixelScale: scale},
+        1,
+        scene,
+        resources,
+      ),
+    );
+  if (!isDrawn) {
+    drawAsGroup(canvas, {...letters, pixelScale}, opacity, scene, resources);
+  }
+}
+
+/** Fades the ops together where passes or plates would show through a translucent face. */
+function drawAsGroup(
+  canvas: SkCanvas,
+  frame: TextFrame,
+  opacity: number,
+  scene: TextScene,
+  resources: RenderResources,
+): void {
+  if (
+    opacity < 1 &&
+    frame.ops.length > 1 &&
+    scene.passes.length + scene.shapeGroups.length > 1
+  ) {
+    saveBoundedLayer(canvas, getFrameBounds(frame), opacity, 0, resources);
+    drawFrameOps(canvas, frame, 1, scene, resources);
+    canvas.restore();
+  } else {
+    drawFrameOps(canvas, frame, opacity, scene, resources);
+  }
 }
 
 export function drawTextFrame(
@@ -167,14 +188,7 @@ export function drawTextFrame(
   resources: RenderResources,
 ): void {
   const opacity = layerOpacity * frame.opacity;
-  if (opacity < MIN_VISIBLE_OPACITY) {
-    return;
-  }
-  if (opacity < 1 && hasOverlappingInk(scene)) {
-    saveBoundedLayer(canvas, getFrameBounds(frame), opacity, 0, resources);
-    drawFrameOps(canvas, frame, 1, scene, resources);
-    canvas.restore();
-  } else {
-    drawFrameOps(canvas, frame, opacity, scene, resources);
+  if (opacity >= MIN_VISIBLE_OPACITY) {
+    drawAsGroup(canvas, frame, opacity, scene, resources);
   }
 }

@@ -6,6 +6,7 @@ import {alignRect} from '@/engine/render/effects/region';
 import type {RenderResources} from '@/engine/render/RenderResources';
 import {BlendMode} from '@/engine/render/skiaEnums';
 import {getOpsBounds, type DrawOp} from '@/engine/text/animate/drawOps';
+import {isOnlyMoved} from '@/engine/text/motion/space';
 
 // Skia blurs glyphs on the CPU, again for each new size, angle or blur, at a cost that grows with their area.
 
@@ -13,18 +14,12 @@ import {getOpsBounds, type DrawOp} from '@/engine/text/animate/drawOps';
 const MIN_REDUCED_SIGMA = 2.5;
 const MAX_PASS_SIDE = 1024;
 
-function isOnlyMoved({matrix}: DrawOp): boolean {
-  return (
-    matrix[0] === 1 && matrix[1] === 0 && matrix[4] === 1 && matrix[8] === 1
-  );
-}
-
 /** The pixels per unit at which `op` is better drawn offscreen, a power of two; 0 to draw it directly. */
 export function getReducedScale(op: DrawOp, pixelScale: number): number {
   if (
     op.blurSigma === 0 ||
     op.clips.length > 0 ||
-    (!op.isFace && isOnlyMoved(op))
+    (!op.isFace && isOnlyMoved(op.matrix))
   ) {
     return 0;
   }

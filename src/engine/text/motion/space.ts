@@ -141,6 +141,10 @@ export function applyPose(
   return {matrix, depthAxis};
 }
 
+export function isOnlyMoved(m: Matrix3): boolean {
+  return m[0] === 1 && m[1] === 0 && m[4] === 1 && m[8] === 1;
+}
+
 export function isInFrontOfLens(
   m: Matrix3,
   {x, y, width, height}: Rect,

@@ -15,6 +15,7 @@ import {resolveTextProps} from '@/engine/text/textProps';
 import {Palette} from './Palette';
 import {listPasses} from './passes';
 import {createPieces, getUnitIndex, type Piece} from './pieces';
+import {canLettersRest} from './resting';
 import {createShapeGroups, type ShapeGroup} from './shapes';
 import {measurePhases, type TextTiming} from './timing';
 
@@ -44,6 +45,7 @@ export interface TextScene {
   passes: PassTemplate[];
   shapeGroups: ShapeGroup[];
   timing: TextTiming;
+  canLettersRest: boolean;
   /** The resting words and their shapes. */
   bounds: Rect;
   /** All the glyphs of a text with no preset, which draws them in one call once it is revealed. */
@@ -100,6 +102,7 @@ function createScene(
         })),
       ]),
     },
+    canLettersRest: canLettersRest(template.piece, passes),
     bounds: outsetRect(
       uniteRects([
         layout.box,
