@@ -1,17 +1,9 @@
-import {
-  ALL_FORMATS,
-  BlobSource,
-  Input,
-  type BlobSourceOptions,
-} from 'mediabunny';
+import {ALL_FORMATS, BlobSource, Input} from 'mediabunny';
 import {openFile} from './opfs';
 
-export async function openInput(
-  path: string,
-  options?: BlobSourceOptions,
-): Promise<Input> {
+export async function openInput(path: string): Promise<Input> {
   return new Input({
-    source: new BlobSource(await openFile(path), options),
+    source: new BlobSource(await openFile(path)),
     formats: ALL_FORMATS,
   });
 }
@@ -19,9 +11,8 @@ export async function openInput(
 export async function withInput<Result>(
   path: string,
   task: (input: Input) => Promise<Result>,
-  options?: BlobSourceOptions,
 ): Promise<Result> {
-  const input = await openInput(path, options);
+  const input = await openInput(path);
   try {
     return await task(input);
   } finally {

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {
   buildClip,
   buildLane,
@@ -152,6 +153,21 @@ test('a red patch keeps its colour in the export', async ({film}) => {
     await film.exportVideo(await film.createProject(['patch.mp4'])),
   );
   assertColor(samplePixel(images[15]), [229, 24, 24], 4);
+});
+
+test('a silent export is a plain MP4, with no fragments', async ({film}) => {
+  const bytes = readFileSync(
+    await film.exportVideo(await film.createProject(['quad.png'])),
+  );
+  const boxTypes = [];
+  for (
+    let offset = 0;
+    offset < bytes.length;
+    offset += bytes.readUInt32BE(offset)
+  ) {
+    boxTypes.push(bytes.toString('latin1', offset + 4, offset + 8));
+  }
+  expect(boxTypes).toEqual(['ftyp', 'mdat', 'moov']);
 });
 
 test('videos beyond the decoder capacity composite correctly on WebGL', async ({

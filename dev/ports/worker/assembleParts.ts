@@ -1,15 +1,40 @@
 import {
+  CustomSource,
   EncodedAudioPacketSource,
   EncodedPacketSink,
   EncodedVideoPacketSource,
-  type Input,
+  Input,
+  MP4,
   type Output,
 } from 'mediabunny';
-import {openInput, withInput} from '../mediaInput';
+import {getFileHandle} from '../opfs';
+import {yieldToEventLoop} from '../yieldToEventLoop';
+import {withFileAccess} from './fileAccess';
 import {writeMp4File} from './mediaOutput';
 
-/** A part is read once, forward, so it needs no cache. */
-const PART_SOURCE_OPTIONS = {maxCacheSize: 256 * 1024, useStreamReader: false};
+/** A file is read once, forward, so it needs no cache. */
+const MAX_CACHE_BYTES = 256 * 1024;
+
+async function withLocalInput<Result>(
+  path: string,
+  task: (input: Input) => Promise<Result>,
+): Promise<Result> {
+  return withFileAccess(await getFileHandle(path), access => {
+    const source = new CustomSource({
+      maxCacheSize: MAX_CACHE_BYTES,
+      getSize: () => access.getSize(),
+      async read(start, end) {
+        const bytes = new Uint8Array(end - start);
+        access.read(bytes, {at: start});
+        // A cancellation arrives as a message.
+        await yieldToEventLoop();
+        return bytes;
+      },
+    });
+    const input = new Input({source, formats: [MP4]});
+    return task(input).finally(() => input.dispose());
+  });
+}
 
 async function copyVideoPackets(
   partPaths: string[],
@@ -19,22 +44,18 @@ async function copyVideoPackets(
 ): Promise<void> {
   let offsetSeconds = 0;
   for (const partPath of partPaths) {
-    await withInput(
-      partPath,
-      async input => {
-        const track = (await input.getPrimaryVideoTrack())!;
-        const decoderConfig = (await track.getDecoderConfig())!;
-        for await (const packet of new EncodedPacketSink(track).packets()) {
-          signal.throwIfAborted();
-          const timestamp = packet.timestamp + offsetSeconds;
-          // The muxer holds in memory whatever one track has ahead of the other.
-          await addSoundUntil(timestamp);
-          await source.add(packet.clone({timestamp}), {decoderConfig});
-        }
-        offsetSeconds += await track.computeDuration();
-      },
-      PART_SOURCE_OPTIONS,
-    );
+    await withLocalInput(partPath, async input => {
+      const track = (await input.getPrimaryVideoTrack())!;
+      const decoderConfig = (await track.getDecoderConfig())!;
+      for await (const packet of new EncodedPacketSink(track).packets()) {
+        signal.throwIfAborted();
+        const timestamp = packet.timestamp + offsetSeconds;
+        // The muxer holds in memory whatever one track has ahead of the other.
+        await addSoundUntil(timestamp);
+        await source.add(packet.clone({timestamp}), {decoderConfig});
+      }
+      offsetSeconds += await track.computeDuration();
+    });
   }
   source.close();
 }
@@ -64,21 +85,21 @@ export async function assembleParts(
   outputFile: FileSystemFileHandle,
   signal: AbortSignal,
 ): Promise<void> {
-  const codec = await withInput(
-    partPaths[0],
-    async input => (await input.getPrimaryVideoTrack())?.getCodec(),
-    PART_SOURCE_OPTIONS,
+  const codec = await withLocalInput(partPaths[0], async input =>
+    (await input.getPrimaryVideoTrack())?.getCodec(),
   );
-  const sound =
-    soundPath === null ? null : await openInput(soundPath, PART_SOURCE_OPTIONS);
-  await writeMp4File(outputFile, {}, async output => {
-    const videoSource = new EncodedVideoPacketSource(codec!);
-    output.addVideoTrack(videoSource);
-    const addSoundUntil = sound && (await addSoundTrack(sound, output));
-    await output.start();
-    await copyVideoPackets(partPaths, videoSource, signal, seconds =>
-      addSoundUntil?.(seconds),
-    );
-    await addSoundUntil?.(Infinity);
-  }).finally(() => sound?.dispose());
+  const writeFilm = (sound?: Input): Promise<void> =>
+    writeMp4File(outputFile, {}, async output => {
+      const videoSource = new EncodedVideoPacketSource(codec!);
+      output.addVideoTrack(videoSource);
+      const addSoundUntil = sound && (await addSoundTrack(sound, output));
+      await output.start();
+      await copyVideoPackets(partPaths, videoSource, signal, seconds =>
+        addSoundUntil?.(seconds),
+      );
+      await addSoundUntil?.(Infinity);
+    });
+  await (soundPath === null
+    ? writeFilm()
+    : withLocalInput(soundPath, writeFilm));
 }

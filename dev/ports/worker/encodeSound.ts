@@ -4,7 +4,7 @@ import {
   CHANNEL_COUNT,
   SAMPLE_RATE,
 } from '@/engine/sound/pcmFormat';
-import {FRAGMENTED, writeMp4File} from './mediaOutput';
+import {writeMp4File} from './mediaOutput';
 import {openFile} from '../opfs';
 
 const AAC_BITRATE = 192_000;
@@ -18,7 +18,8 @@ export async function encodeSound(
   const {registerAacEncoder} = await import('@mediabunny/aac-encoder');
   registerAacEncoder();
   const file = await openFile(pcmPath);
-  await writeMp4File(soundFile, FRAGMENTED, async output => {
+  // The muxer keeps no sample table for a fragmented file.
+  await writeMp4File(soundFile, {fastStart: 'fragmented'}, async output => {
     const source = new AudioSampleSource({codec: 'aac', bitrate: AAC_BITRATE});
     output.addAudioTrack(source);
     await output.start();

@@ -1,7 +1,8 @@
-/** A file that is written in place, where `createWritable` would copy it and make a round trip for each write. */
+/** A file that is used in place, with no round trip to the browser process for each read or write. */
 export interface FileAccess {
   getSize(): number;
   truncate(byteCount: number): void;
+  read(bytes: Uint8Array, options: {at: number}): number;
   write(bytes: Uint8Array, options: {at: number}): number;
   close(): void;
 }
@@ -18,23 +19,23 @@ export function openFileAccess(
   return (file as WorkerFileHandle).createSyncAccessHandle();
 }
 
-export async function withFileAccess(
+export async function withFileAccess<Result>(
   file: FileSystemFileHandle,
-  task: (access: FileAccess) => unknown,
-): Promise<void> {
+  task: (access: FileAccess) => Result | Promise<Result>,
+): Promise<Result> {
   const access = await openFileAccess(file);
   try {
-    await task(access);
+    return await task(access);
   } finally {
     access.close();
   }
 }
 
-export function appendBytes(
+export async function appendBytes(
   file: FileSystemFileHandle,
   bytes: Uint8Array,
 ): Promise<void> {
-  return withFileAccess(file, access =>
+  await withFileAccess(file, access =>
     access.write(bytes, {at: access.getSize()}),
   );
 }

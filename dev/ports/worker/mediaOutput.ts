@@ -7,9 +7,6 @@ import {
 } from 'mediabunny';
 import {openFileAccess} from './fileAccess';
 
-/** For a file that only `assembleParts` reads. The muxer keeps no sample table for it. */
-export const FRAGMENTED: IsobmffOutputFormatOptions = {fastStart: 'fragmented'};
-
 export interface Mp4File {
   output: Output;
   /** Releases the encoders and the file, whether or not the output was finalized. */
@@ -18,7 +15,7 @@ export interface Mp4File {
 
 export async function openMp4File(
   file: FileSystemFileHandle,
-  options: IsobmffOutputFormatOptions,
+  options?: IsobmffOutputFormatOptions,
 ): Promise<Mp4File> {
   const access = await openFileAccess(file);
   access.truncate(0);

@@ -1,7 +1,7 @@
 import {proxy, transfer, type ProxyMarked} from 'comlink';
 import {VideoSample, VideoSampleSource, canEncodeVideo} from 'mediabunny';
 import type {PartWriter, VideoFormat} from '@/services/ports/media';
-import {FRAGMENTED, openMp4File} from './mediaOutput';
+import {openMp4File} from './mediaOutput';
 
 const CODEC_NAMES = {h264: 'avc', hevc: 'hevc'} as const;
 
@@ -45,7 +45,7 @@ export async function openPartEncoder(
   file: FileSystemFileHandle,
   {codec, width, height, fps, bitrate}: VideoFormat,
 ): Promise<PartEncoder & ProxyMarked> {
-  const {output, close} = await openMp4File(file, FRAGMENTED);
+  const {output, close} = await openMp4File(file);
   const source = new VideoSampleSource({
     codec: CODEC_NAMES[codec],
     bitrate,
