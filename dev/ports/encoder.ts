@@ -15,7 +15,7 @@ import {readBottomUp, submitToGpu} from './webGl';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
 /** The most frames that can be on their way to the encoder. */
-const BUFFER_COUNT = 3;
+const BUFFER_COUNT = 2;
 
 async function openPart(
   path: string,

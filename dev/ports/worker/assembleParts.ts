@@ -1,40 +1,12 @@
 import {
-  CustomSource,
   EncodedAudioPacketSource,
   EncodedPacketSink,
   EncodedVideoPacketSource,
-  Input,
-  MP4,
+  type Input,
   type Output,
 } from 'mediabunny';
-import {getFileHandle} from '../opfs';
-import {yieldToEventLoop} from '../yieldToEventLoop';
-import {withFileAccess} from './fileAccess';
+import {withLocalInput} from './localInput';
 import {writeMp4File} from './mediaOutput';
-
-/** A file is read once, forward, so it needs no cache. */
-const MAX_CACHE_BYTES = 256 * 1024;
-
-async function withLocalInput<Result>(
-  path: string,
-  task: (input: Input) => Promise<Result>,
-): Promise<Result> {
-  return withFileAccess(await getFileHandle(path), access => {
-    const source = new CustomSource({
-      maxCacheSize: MAX_CACHE_BYTES,
-      getSize: () => access.getSize(),
-      async read(start, end) {
-        const bytes = new Uint8Array(end - start);
-        access.read(bytes, {at: start});
-        // A cancellation arrives as a message.
-        await yieldToEventLoop();
-        return bytes;
-      },
-    });
-    const input = new Input({source, formats: [MP4]});
-    return task(input).finally(() => input.dispose());
-  });
-}
 
 async function copyVideoPackets(
   partPaths: string[],

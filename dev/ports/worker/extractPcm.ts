@@ -11,8 +11,9 @@ import {
   CHANNEL_COUNT,
   SAMPLE_RATE,
 } from '@/engine/sound/pcmFormat';
-import {getOriginSeconds, withInput} from '../mediaInput';
+import {getOriginSeconds} from '../mediaInput';
 import {withFileAccess, type FileAccess} from './fileAccess';
+import {withLocalInput} from './localInput';
 
 async function writeSoundTrack(
   input: Input,
@@ -58,7 +59,9 @@ export function extractPcm(
   path: string,
   pcmFile: FileSystemFileHandle,
 ): Promise<void> {
-  return withInput(path, input =>
-    withFileAccess(pcmFile, access => writeSoundTrack(input, access)),
+  return withLocalInput(path, input =>
+    withFileAccess(pcmFile, 'readwrite', access =>
+      writeSoundTrack(input, access),
+    ),
   );
 }

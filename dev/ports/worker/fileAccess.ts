@@ -7,23 +7,27 @@ export interface FileAccess {
   close(): void;
 }
 
+type AccessMode = 'read-only' | 'readwrite';
+
 /** The part of the file API that only workers have. */
 interface WorkerFileHandle extends FileSystemFileHandle {
-  createSyncAccessHandle(): Promise<FileAccess>;
+  createSyncAccessHandle(options: {mode: AccessMode}): Promise<FileAccess>;
 }
 
 /** The file cannot be moved or removed until the access is closed. */
 export function openFileAccess(
   file: FileSystemFileHandle,
+  mode: AccessMode,
 ): Promise<FileAccess> {
-  return (file as WorkerFileHandle).createSyncAccessHandle();
+  return (file as WorkerFileHandle).createSyncAccessHandle({mode});
 }
 
 export async function withFileAccess<Result>(
   file: FileSystemFileHandle,
+  mode: AccessMode,
   task: (access: FileAccess) => Result | Promise<Result>,
 ): Promise<Result> {
-  const access = await openFileAccess(file);
+  const access = await openFileAccess(file, mode);
   try {
     return await task(access);
   } finally {
@@ -35,7 +39,7 @@ export async function appendBytes(
   file: FileSystemFileHandle,
   bytes: Uint8Array,
 ): Promise<void> {
-  await withFileAccess(file, access =>
+  await withFileAccess(file, 'readwrite', access =>
     access.write(bytes, {at: access.getSize()}),
   );
 }

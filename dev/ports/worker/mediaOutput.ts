@@ -17,7 +17,7 @@ export async function openMp4File(
   file: FileSystemFileHandle,
   options?: IsobmffOutputFormatOptions,
 ): Promise<Mp4File> {
-  const access = await openFileAccess(file);
+  const access = await openFileAccess(file, 'readwrite');
   access.truncate(0);
   const output = new Output({
     format: new Mp4OutputFormat(options),
