@@ -32,6 +32,15 @@ export class LruCache<Key, Value> {
     this.totalCost += cost;
   }
 
+  /** The cost of what has been used since the last trim. */
+  getUsedCost(): number {
+    let usedCost = 0;
+    this.entries.forEach(
+      ({cost, usedAt}) => (usedCost += usedAt === this.trimCount ? cost : 0),
+    );
+    return usedCost;
+  }
+
   /** Also evicts what has gone unused for more than `maxIdleTrimCount` earlier trims. */
   trimToCost(maxCost: number, maxIdleTrimCount = Infinity): void {
     const oldestUse = this.trimCount++ - maxIdleTrimCount;

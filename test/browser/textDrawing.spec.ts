@@ -1,5 +1,5 @@
 import {insertTextPreset} from '@/engine/edits/text';
-import {buildClip, buildProject} from '../helpers/films';
+import {buildClip, buildKeyframes, buildProject} from '../helpers/films';
 import {downscaleImage, getMaxError, getMeanError} from '../helpers/pixels';
 import {expect, test} from './support/fixtures';
 
@@ -35,4 +35,29 @@ test('a glow that is drawn reduced in the export agrees with a small preview', a
   expect(
     getMeanError(exported, await film.renderImage(title, 1700, 360)),
   ).toBeLessThan(0.6);
+});
+
+test('thirty turning titles look like still ones at the same angle', async ({
+  film,
+}) => {
+  const render = createFields => {
+    const clips = Array.from({length: 30}, (_, index) =>
+      buildClip(`title${index}`, {
+        kind: 'text',
+        payload: {text: `Title ${index}`, sizePt: 80},
+        posX: 360 * (index % 5) - 720,
+        posY: 160 * Math.floor(index / 5) - 400,
+        ...createFields(),
+      }),
+    );
+    return film.renderImage(buildProject(clips), 1000, 1080);
+  };
+  const turning = await render(() => ({
+    keyframes: buildKeyframes('rotation', {0: 0, 60: 20}),
+  }));
+  const still = await render(() => ({rotation: 10}));
+  // Only the anti-aliasing of the edges may differ, which averaging removes.
+  expect(
+    getMaxError(downscaleImage(turning, 6), downscaleImage(still, 6)),
+  ).toBeLessThan(40);
 });

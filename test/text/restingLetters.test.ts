@@ -144,6 +144,26 @@ test('pictures on screen are kept beyond the budget of the cache', async () => {
   expect(await countGlyphDraws(clips, 1080)).toBe(0);
 });
 
+test('a zooming title looks the same among other pictures, and after its own was evicted', async () => {
+  const render = clips =>
+    app.renderImage(buildProject(clips, {aspect: '1:1'}), 2000, {
+      shortSide: 270,
+    });
+  const title = buildTitle('title', ZOOM);
+  const expected = await render([title]);
+  app.renderResources.trimCaches(0);
+  // More than one page of the atlas holds.
+  await render(
+    Array.from({length: 26}, (_, index) =>
+      buildTitle(`other${index}`, {
+        ...ZOOM,
+        payload: {...OUTLINED, text: `Way ${index}`},
+      }),
+    ),
+  );
+  expect(getMaxError(await render([title]), expected)).toBeLessThanOrEqual(2);
+});
+
 test.each([
   ['an outline', OUTLINED],
   ['a shadow', {...OUTLINED, shadowOpacity: 1, shadowColor: '#00FF00'}],

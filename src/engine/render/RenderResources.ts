@@ -22,12 +22,10 @@ export class RenderResources {
   private readonly cachedObjects = new LruCache<unknown, Disposable>(value =>
     value.dispose(),
   );
-  private readonly cachedCaptures = new LruCache<string, Disposable>(capture =>
+  private readonly cachedCaptures = new LruCache<unknown, Disposable>(capture =>
     capture.dispose(),
   );
   private readonly scopedObjects: Disposable[] = [];
-  /** Of the captures that this frame has used. */
-  private usedCaptureBytes = 0;
 
   constructor(
     readonly skia: SkiaApi,
@@ -63,16 +61,18 @@ export class RenderResources {
 
   /** Keeps a rendered picture of `size` across frames. */
   getCachedCapture<Capture extends Disposable>(
-    key: string,
+    key: unknown,
     size: Size,
     createCapture: () => Capture,
   ): Capture {
-    const byteCount = size.width * size.height * BYTES_PER_PIXEL;
-    this.usedCaptureBytes += byteCount;
     let capture = this.cachedCaptures.get(key) as Capture | undefined;
     if (!capture) {
       capture = createCapture();
-      this.cachedCaptures.add(key, capture, byteCount);
+      this.cachedCaptures.add(
+        key,
+        capture,
+        size.width * size.height * BYTES_PER_PIXEL,
+      );
     }
     return capture;
   }
@@ -104,10 +104,10 @@ export class RenderResources {
     this.cachedObjects.trimToCost(MAX_CACHED_OBJECT_COUNT, maxIdleFrameCount);
     // Evicting a capture that is on screen would have it drawn again in every frame.
     this.cachedCaptures.trimToCost(
-      Math.max(MAX_CAPTURE_BYTES, this.usedCaptureBytes),
+      Math.max(MAX_CAPTURE_BYTES, this.cachedCaptures.getUsedCost()),
       maxIdleFrameCount,
     );
-    this.usedCaptureBytes = 0;
+
     this.surfaces.trimToBytes(MAX_SCRATCH_BYTES, maxIdleFrameCount);
   }
 }

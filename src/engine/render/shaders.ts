@@ -5,7 +5,7 @@ import type {RenderResources} from './RenderResources';
 import {FilterMode, MipmapMode, TileMode} from './skiaEnums';
 import type {Disposable, SourceFrame} from './types';
 
-const TRANSPARENT = new Float32Array(4);
+export const TRANSPARENT = new Float32Array(4);
 
 const PASS_THROUGH_SKSL = `
 uniform shader source;
@@ -65,7 +65,6 @@ export function transformShader(
 }
 
 export interface OffscreenCapture extends Disposable {
-  image: SkImage;
   shader: SkShader;
 }
 
@@ -87,10 +86,8 @@ export function captureOffscreen(
   } finally {
     canvas.restoreToCount(saveCount);
   }
-  const image = surface.makeImageSnapshot();
-  const snapshot = createImageFrame(image);
+  const snapshot = createImageFrame(surface.makeImageSnapshot());
   return {
-    image,
     shader: snapshot.getShader(),
     dispose() {
       // Drawing on a surface that has a live snapshot would copy it.

@@ -20,7 +20,7 @@ import {evaluatePiece, type PieceState, type TextState} from './pieceState';
 import {
   areLettersResting,
   getRestingOp,
-  prefersPicture,
+  isTurningOrZoomingSlowly,
 } from './restingLetters';
 
 export interface TextFrame {
@@ -138,7 +138,7 @@ export function animateText(
       ops: [op],
       opacity: 1,
       pixelScale,
-      prefersPicture: prefersPicture(scene, layer, op.matrix),
+      prefersPicture: isTurningOrZoomingSlowly(layer, op.matrix),
     };
   }
   const text = createTextState(scene, layer, frameSize, pixelScale);
@@ -146,6 +146,6 @@ export function animateText(
     ops: listOps(text),
     opacity: Math.min(1, text.pose.opacity),
     pixelScale,
-    prefersPicture: prefersPicture(scene, layer, text.space.matrix),
+    prefersPicture: isTurningOrZoomingSlowly(layer, text.space.matrix),
   };
 }

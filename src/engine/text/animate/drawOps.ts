@@ -34,7 +34,6 @@ export interface Figure {
 
 /** Every pass of letters that do not move among themselves. */
 export interface RestingLetters {
-  id: number;
   ops: DrawOp[];
 }
 

@@ -26,10 +26,6 @@ const LETTER_CHANNELS: Channel[] = [
 /** A share of the size, per frame. A faster zoom would outgrow each picture before that has paid for itself. */
 const MAX_SLOW_ZOOM_RATE = 0.04;
 const MIN_RATE = 1e-7;
-/** Up to this many plain letters cost less to rasterise than a texture and a draw call of their own. */
-const MAX_CHEAP_LETTER_COUNT = 12;
-
-let nextId = 0;
 
 /** Whether `getRestingOp`, under the text's own matrix and clips, stands for all of its passes. */
 export function areLettersResting({
@@ -74,7 +70,7 @@ export const getRestingOp = memoizeByIdentity((scene: TextScene): DrawOp => {
   const ops: DrawOp[] = [];
   scene.passes.forEach(pass => animatePass(pass, states, text, ops));
   return {
-    content: {id: nextId++, ops},
+    content: {ops},
     rect: getOpsBounds(ops),
     matrix: IDENTITY_MATRIX,
     clips: text.clips,
@@ -88,7 +84,7 @@ export const getRestingOp = memoizeByIdentity((scene: TextScene): DrawOp => {
 });
 
 /** Whether the layer, or its text under `textMatrix`, is turning or slowly changing its size on screen. */
-function isTurningOrZoomingSlowly(
+export function isTurningOrZoomingSlowly(
   {clip, clipFrame, matrix, approachRate}: PlannedLayer,
   textMatrix: Matrix3,
 ): boolean {
@@ -103,18 +99,5 @@ function isTurningOrZoomingSlowly(
     (zoomRate > MIN_RATE ||
       !isOnlyMoved(textMatrix) ||
       Math.abs(getPropertyRate(clip, 'rotation', clipFrame)) > MIN_RATE)
-  );
-}
-
-/** Whether the resting letters are better drawn from a kept picture than rasterised in each frame. */
-export function prefersPicture(
-  {passes, store}: TextScene,
-  layer: PlannedLayer,
-  textMatrix: Matrix3,
-): boolean {
-  return (
-    (passes.length > 1 ||
-      store.layout.letters.length > MAX_CHEAP_LETTER_COUNT) &&
-    isTurningOrZoomingSlowly(layer, textMatrix)
   );
 }

@@ -16,7 +16,7 @@ import {applyClipsAndMatrix} from './applyClipsAndMatrix';
 import {drawFigure} from './drawFigure';
 import {drawParagraphRuns} from './drawParagraphRuns';
 import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
-import {drawLetterPicture, getPictureScale} from './letterPicture';
+import {drawLetterPicture} from './letterPicture';
 import {drawReduced, getReducedScale} from './reducedBlur';
 import {getTextPaint} from './TextPaint';
 
@@ -142,17 +142,23 @@ function drawRestingLetters(
   resources: RenderResources,
 ): void {
   const pixelScale = letters.pixelScale * getMaxScale(op.matrix);
-  const scale = getPictureScale(pixelScale);
+
   const isDrawn =
     letters.prefersPicture &&
-    drawLetterPicture(canvas, op, opacity, scale, resources, target =>
-      drawFrameOps(
-        target,
-        {...letters, pixelScale: scale},
-        1,
-        scene,
-        resources,
-      ),
+    drawLetterPicture(
+      canvas,
+      op,
+      opacity,
+      pixelScale,
+      resources,
+      (target, scale) =>
+        drawFrameOps(
+          target,
+          {...letters, pixelScale: scale},
+          1,
+          scene,
+          resources,
+        ),
     );
   if (!isDrawn) {
     drawAsGroup(canvas, {...letters, pixelScale}, opacity, scene, resources);

@@ -1,21 +1,13 @@
-import type {SkCanvas, SkPaint} from '@shopify/react-native-skia';
-import {createPlacementMatrix} from '@/engine/geometry/matrix3';
-import {
-  outsetRect,
-  scaleRect,
-  type Rect,
-  type Size,
-} from '@/engine/geometry/rect';
-import {alignRect} from '@/engine/render/effects/region';
+import type {SkCanvas} from '@shopify/react-native-skia';
+import {outsetRect, scaleRect, type Rect} from '@/engine/geometry/rect';
+import {getPictureAtlas, type AtlasPicture} from '@/engine/render/PictureAtlas';
 import type {RenderResources} from '@/engine/render/RenderResources';
-import {captureOffscreen} from '@/engine/render/shaders';
-import {FilterMode, MipmapMode, TileMode} from '@/engine/render/skiaEnums';
-import type {Disposable} from '@/engine/render/types';
-import type {DrawOp, RestingLetters} from '@/engine/text/animate/drawOps';
+import type {DrawOp} from '@/engine/text/animate/drawOps';
+import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 
 // Skia rasterises glyphs on the CPU, again for each new size or angle. A picture of them is only resampled.
 
-/** From this many picture pixels per output pixel, resampled edges are as sharp as rasterised ones. */
+/** From this many picture pixels per output pixel, resampled edges are about as sharp as rasterised ones. */
 const MIN_OVERSAMPLING = 1.6;
 const SCALES_PER_OCTAVE = 2;
 /** Keeps the anti-aliased edges inside a transparent border. */
@@ -23,78 +15,76 @@ const BORDER_PX = 3;
 const MAX_SIDE_PX = 4096;
 const MAX_PIXEL_COUNT = 4_000_000;
 
+interface LetterPicture extends AtlasPicture {
+  /** In the letters' own coordinates. */
+  bounds: Rect;
+}
+
+type DrawLetters = (target: SkCanvas, pixelScale: number) => void;
+
+const getPicturesByScale = memoizeByIdentity<
+  DrawOp['content'],
+  Map<number, LetterPicture | null>
+>(() => new Map());
+
 /** The picture pixels per unit for letters that are shown at `pixelScale`. */
-export function getPictureScale(pixelScale: number): number {
+function getPictureScale(pixelScale: number): number {
   const step = Math.ceil(SCALES_PER_OCTAVE * Math.log2(pixelScale) - 1e-6);
   return MIN_OVERSAMPLING * 2 ** (step / SCALES_PER_OCTAVE);
 }
 
-/** The paint shows the picture in the letters' own coordinates. */
 function createPicture(
   ink: Rect,
-  size: Size,
   scale: number,
   resources: RenderResources,
-  drawLetters: (target: SkCanvas) => void,
-): {paint: SkPaint} & Disposable {
-  const capture = captureOffscreen(size, resources, target => {
-    target.scale(scale, scale);
-    target.translate(-ink.x, -ink.y);
-    drawLetters(target);
-  });
-  const {skia} = resources;
-  const matrix = resources.addToScope(
-    skia.Matrix(createPlacementMatrix(ink.x, ink.y, 1 / scale, 1 / scale, 0)),
-  );
-  const paint = skia.Paint();
-  paint.setAntiAlias(false);
-  paint.setShader(
-    resources.addToScope(
-      capture.image.makeShaderOptions(
-        TileMode.Clamp,
-        TileMode.Clamp,
-        FilterMode.Linear,
-        MipmapMode.None,
-        matrix,
-      ),
-    ),
-  );
-  return {
-    paint,
-    dispose() {
-      paint.dispose();
-      capture.dispose();
+  drawLetters: DrawLetters,
+): LetterPicture | null {
+  const {x, y, ...size} = outsetRect(scaleRect(ink, scale), BORDER_PX);
+  const [width, height] = [size.width, size.height].map(Math.ceil);
+  if (
+    scale === 0 ||
+    Math.max(width, height) > MAX_SIDE_PX ||
+    width * height > MAX_PIXEL_COUNT
+  ) {
+    return null;
+  }
+  const picture = getPictureAtlas(resources).addPicture(
+    {width, height},
+    target => {
+      target.translate(-x, -y);
+      target.scale(scale, scale);
+      drawLetters(target, scale);
     },
-  };
+  );
+  return {...picture, bounds: scaleRect({x, y, width, height}, 1 / scale)};
 }
 
 /**
- * Draws the resting letters of `op` from a kept picture of `scale` pixels per unit, which `drawLetters` paints
- * when there is none. Returns false, and draws nothing, when that picture would be empty or too large.
+ * Draws the resting letters of `op` from a kept picture, which `drawLetters` paints when there is none.
+ * Returns false, and draws nothing, when that picture would be empty or too large.
  */
 export function drawLetterPicture(
   canvas: SkCanvas,
-  {content, rect}: DrawOp,
+  op: DrawOp,
   opacity: number,
-  scale: number,
+  pixelScale: number,
   resources: RenderResources,
-  drawLetters: (target: SkCanvas) => void,
+  drawLetters: DrawLetters,
 ): boolean {
-  const ink = outsetRect(rect, BORDER_PX / scale);
-  const size = alignRect(scaleRect(ink, scale));
-  if (
-    scale === 0 ||
-    Math.max(size.width, size.height) > MAX_SIDE_PX ||
-    size.width * size.height > MAX_PIXEL_COUNT
-  ) {
-    return false;
+  const scale = getPictureScale(pixelScale);
+  const pictures = getPicturesByScale(op.content);
+  let picture = pictures.get(scale);
+  if (picture === undefined || picture?.page.isDisposed) {
+    picture = createPicture(op.rect, scale, resources, drawLetters);
+    pictures.set(scale, picture);
   }
-  const {paint} = resources.getCachedCapture(
-    `letters ${(content as RestingLetters).id} ${scale}`,
-    size,
-    () => createPicture(ink, size, scale, resources, drawLetters),
-  );
-  paint.setAlphaf(opacity);
-  canvas.drawRect(ink, paint);
-  return true;
+  if (picture) {
+    getPictureAtlas(resources).drawPicture(
+      canvas,
+      picture,
+      picture.bounds,
+      opacity,
+    );
+  }
+  return picture !== null;
 }

@@ -1,6 +1,7 @@
 import type {SkColor, SkFont, SkParagraph} from '@shopify/react-native-skia';
 import type {Point} from '@/engine/geometry/rect';
 import type {RenderResources} from '@/engine/render/RenderResources';
+import {TRANSPARENT} from '@/engine/render/shaders';
 import {PaintStyle, StrokeJoin} from '@/engine/render/skiaEnums';
 import {uniteRects} from '@/engine/text/boxes';
 import {
@@ -15,7 +16,6 @@ import {joinLetters} from './shapeLine';
 
 /** Bounds the context of a letter, so that the cost stays linear in a text with no spaces. */
 const MAX_CONTEXT_LETTER_COUNT = 6;
-const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
 
 /** Glyphs of one font, which any paint can draw. */
 export interface GlyphRun {
