@@ -38,16 +38,21 @@ beforeEach(async () => {
   );
 });
 
-async function expectExactFrame(frame, fps = 30, looksAhead = true) {
+/** The source frame that each column shows. */
+async function renderColumns(frame, fps, options) {
   const surface = createCpuSurface({width: 32, height: 18});
   await renderer.render(project, (frame * 1000) / fps, surface, {
     decoderCapacity: 2,
-    looksAhead,
     fps,
     rejectsUnusableMedia: true,
+    ...options,
   });
   const image = readSurface(surface);
-  expect([1, 3, 5].map(sixths => samplePixel(image, sixths / 6)[0])).toEqual(
+  return [1, 3, 5].map(sixths => samplePixel(image, sixths / 6)[0]);
+}
+
+async function expectExactFrame(frame, fps = 30, looksAhead = true) {
+  expect(await renderColumns(frame, fps, {looksAhead})).toEqual(
     COLUMNS.map(
       ({firstFrame, speed}) =>
         firstFrame + Math.floor((frame * speed * 30) / fps),
@@ -63,6 +68,35 @@ async function playFrames(frameCount, fps) {
 
 function waitForReadAhead() {
   return new Promise(resolve => setTimeout(resolve));
+}
+
+/** Plays from frame 21 in real time, while the shared decoder delivers one frame per film frame for its two clips. Returns the pictures by frame. */
+async function playOnSlowDecoder(endFrame) {
+  await expectExactFrame(21, 30, false);
+  const openFrameSource = decoder.openFrameSource.bind(decoder);
+  let isSlow = true;
+  let deliverFrame;
+  decoder.openFrameSource = async path => {
+    const source = await openFrameSource(path);
+    return {
+      ...source,
+      async getFrameAt(sourceUs) {
+        await (isSlow && new Promise(resolve => (deliverFrame = resolve)));
+        return source.getFrameAt(sourceUs);
+      },
+    };
+  };
+  const pictures = [];
+  for (let frame = 21; frame < endFrame; frame++) {
+    pictures[frame] = await renderColumns(frame, 30, {
+      looksAhead: true,
+      isRealTime: true,
+    });
+    await waitForReadAhead();
+    deliverFrame();
+  }
+  isSlow = false;
+  return pictures;
 }
 
 test.each([24, 30, 60])(
@@ -115,4 +149,19 @@ test('a frame that fails in the read-ahead is reported only when it is due', asy
   await expect(expectExactFrame(30)).rejects.toThrow(
     "This file can't be used.",
   );
+});
+
+test('a slow shared decoder delays no frame in real time, and each of its clips gets a turn', async () => {
+  const pictures = await playOnSlowDecoder(90);
+  // A turn lasts 60 frames: the second column plays until then, and then the third, two frames late.
+  expect(pictures[50]).toEqual([50, 30 + 2 * 50, 60 + 10]);
+  expect(pictures[88]).toEqual([88, 30 + 2 * 81, 60 + 86 / 2]);
+});
+
+test('pausing after a slow playback shows the exact frame, and closing frees every copy', async () => {
+  await playOnSlowDecoder(40);
+  await expectExactFrame(39, 30, false);
+  await renderer.closeDecoders();
+  app.renderResources.surfaces.trimToBytes(0);
+  expect(app.renderResources.surfaces.getByteCount()).toBe(0);
 });

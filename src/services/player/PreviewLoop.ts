@@ -10,7 +10,7 @@ export type PlayheadMotion = 'resting' | 'scrubbing' | 'playing';
 const RENDER_OPTIONS: Record<PlayheadMotion, RenderOptions> = {
   resting: {scrubbing: 'possible'},
   scrubbing: {scrubbing: 'active'},
-  playing: {looksAhead: true},
+  playing: {looksAhead: true, isRealTime: true},
 };
 
 export interface PreviewRequest {

@@ -2,7 +2,7 @@ import {borrowFrame} from '@/engine/render/shaders';
 import type {SourceFrame} from '@/engine/render/types';
 import type {DecoderPort} from '@/services/ports/media';
 import {DecoderLease, type FrameRequest} from './DecoderLease';
-import {SharedDecoder, type PredictSourceUs} from './SharedDecoder';
+import {SharedDecoder, type ReadAhead} from './SharedDecoder';
 
 function isSameFrame(a: FrameRequest, b: FrameRequest): boolean {
   return (
@@ -21,7 +21,7 @@ export interface DecodingPlan<Request = FrameRequest> {
   capacity: number;
   /** These get a decoder ahead of time, where one is free. */
   upcomingRequests: Request[];
-  predictSourceUs?: PredictSourceUs;
+  readAhead?: ReadAhead;
 }
 
 /** Leases decoders to the visible clips and to those after the next cut. One call at a time. */
@@ -71,7 +71,7 @@ export class DecoderPool {
 
   private async decodeFrames(
     requests: FrameRequest[],
-    {capacity, upcomingRequests, predictSourceUs}: DecodingPlan,
+    {capacity, upcomingRequests, readAhead}: DecodingPlan,
   ): Promise<SourceFrame[]> {
     if (requests.length > capacity) {
       await this.assignLeases(requests.slice(0, capacity - 1), capacity - 1);
@@ -91,7 +91,7 @@ export class DecoderPool {
         .map((lease, index) => lease.decodeFrame(requests[index])),
       this.sharedDecoder.acquireFrames(
         requests.slice(this.leases.length),
-        predictSourceUs,
+        readAhead,
       ),
     ]);
     const frames = results.flatMap(result =>

@@ -13,7 +13,7 @@ import {
 import type {SourceFrame} from '@/engine/render/types';
 import {TaskQueue} from '@/utils/TaskQueue';
 import type {FontService} from './FontService';
-import type {PredictSourceUs} from './SharedDecoder';
+import type {ReadAhead} from './SharedDecoder';
 import {
   SourceLoader,
   type Scrubbing,
@@ -34,7 +34,9 @@ export interface RendererDependencies extends SourceLoaderDependencies {
 export interface RenderOptions {
   /** Prepares the sources of the frames that follow. For playback and export. */
   looksAhead?: boolean;
-  /** The rate at which they follow. By default it is the film's. */
+  /** With `looksAhead`, lets a video that shares its decoder hold an earlier frame instead of delaying this one. */
+  isRealTime?: boolean;
+  /** The rate at which frames follow. By default it is the film's. */
   fps?: number;
   /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
   decodeScale?: number;
@@ -46,14 +48,17 @@ export interface RenderOptions {
   rejectsUnusableMedia?: boolean;
 }
 
-function createPredictor(
+function createReadAhead(
   project: Project,
   timeMs: number,
-  fps: number,
-): PredictSourceUs {
+  {fps = project.fps, isRealTime = false}: RenderOptions,
+): ReadAhead {
   const frame = roundToFrame(timeMs, fps);
-  return ({clipId}, frameOffset) =>
-    findSourceUs(project, clipId, framesToMs(frame + frameOffset, fps));
+  return {
+    isRealTime,
+    predictSourceUs: ({clipId}, frameOffset) =>
+      findSourceUs(project, clipId, framesToMs(frame + frameOffset, fps)),
+  };
 }
 
 /** The one render function. Each renderer has its own decoders, so consumers do not move each other's. */
@@ -119,11 +124,7 @@ export class Renderer {
       ? {
           capacity,
           upcomingRequests: listUpcomingRequests(project, timeMs, scale),
-          predictSourceUs: createPredictor(
-            project,
-            timeMs,
-            options.fps ?? project.fps,
-          ),
+          readAhead: createReadAhead(project, timeMs, options),
         }
       : {capacity, upcomingRequests: []};
     const frames = new Map<string, SourceFrame>();

@@ -1,9 +1,9 @@
 import {borrowFrame} from '@/engine/render/shaders';
-import {BYTES_PER_PIXEL} from '@/engine/render/SurfacePool';
 import type {SourceFrame} from '@/engine/render/types';
 import type {DecoderPort} from '@/services/ports/media';
 import {clamp} from '@/utils/math';
 import {DecoderLease, type FrameRequest} from './DecoderLease';
+import {FrameQueue} from './FrameQueue';
 
 const MAX_QUEUED_BYTES = 96 * 1024 * 1024;
 const MAX_FRAME_OFFSET = 60;
@@ -11,23 +11,15 @@ const MAX_FRAME_OFFSET = 60;
 const REFILL_FULLNESS = 1 / 3;
 
 /** The source time of the request's clip `frameOffset` output frames from now; undefined once it has ended. */
-export type PredictSourceUs = (
+type PredictSourceUs = (
   request: FrameRequest,
   frameOffset: number,
 ) => number | undefined;
 
-/** The decoded frames of one clip. The first, if any, is the one that `request` asks for. */
-interface FrameQueue {
-  request: FrameRequest;
-  entries: {sourceUs: number; frame: SourceFrame}[];
-  /** Reported once the entries have run out. */
-  failure?: unknown;
-}
-
-function dropStaleEntries({request, entries}: FrameQueue): void {
-  while (entries.length > 0 && entries[0].sourceUs !== request.sourceUs) {
-    entries.shift()?.frame.release();
-  }
+export interface ReadAhead {
+  predictSourceUs: PredictSourceUs;
+  /** A clip whose frame is not ready shows its last one, so that the rest of the film plays on. */
+  isRealTime: boolean;
 }
 
 /**
@@ -36,7 +28,8 @@ function dropStaleEntries({request, entries}: FrameQueue): void {
  */
 export class SharedDecoder {
   private queues: FrameQueue[] = [];
-  private predictSourceUs: PredictSourceUs | undefined;
+  private readAhead: ReadAhead | undefined;
+  private turnCount = 0;
   private fillTask: Promise<void> | null = null;
   private onProgress: (() => void) | undefined;
 
@@ -45,25 +38,25 @@ export class SharedDecoder {
     private readonly copyFrame: (frame: SourceFrame) => SourceFrame,
   ) {}
 
-  /** The frames stay valid until the next call. With `predictSourceUs`, decoding goes on in the background. */
+  /** The frames stay valid until the next call. With `readAhead`, decoding goes on in the background. */
   async acquireFrames(
     requests: FrameRequest[],
-    predictSourceUs?: PredictSourceUs,
+    readAhead?: ReadAhead,
   ): Promise<SourceFrame[]> {
-    this.predictSourceUs = predictSourceUs;
+    this.readAhead = readAhead;
     this.replaceQueues(requests.map(request => this.advanceQueue(request)));
     if (this.findNeediestQueue()) {
       this.fillTask ??= this.fillQueues();
     }
     for (const queue of this.queues) {
-      while (queue.entries.length === 0) {
+      while (!this.findShownFrame(queue)) {
         if (queue.failure) {
           throw queue.failure;
         }
         await new Promise<void>(resolve => (this.onProgress = resolve));
       }
     }
-    return this.queues.map(({entries}) => borrowFrame(entries[0].frame));
+    return this.queues.map(queue => borrowFrame(this.findShownFrame(queue)!));
   }
 
   async close(): Promise<void> {
@@ -71,37 +64,37 @@ export class SharedDecoder {
     await this.fillTask;
   }
 
+  private findShownFrame(queue: FrameQueue): SourceFrame | undefined {
+    return queue.findFrame(this.readAhead?.isRealTime ?? false);
+  }
+
   private advanceQueue(request: FrameRequest): FrameQueue {
-    const queue = this.queues.find(
-      ({request: {clipId, path, maxSide}}) =>
-        clipId === request.clipId &&
-        path === request.path &&
-        maxSide === request.maxSide,
-    ) ?? {request, entries: []};
-    queue.request = request;
-    dropStaleEntries(queue);
+    const queue =
+      this.queues.find(
+        ({request: {clipId, path, maxSide}}) =>
+          clipId === request.clipId &&
+          path === request.path &&
+          maxSide === request.maxSide,
+      ) ?? new FrameQueue(request);
+    queue.moveTo(request);
     return queue;
   }
 
   private replaceQueues(queues: FrameQueue[]): void {
-    for (const {entries} of this.queues.filter(
-      queue => !queues.includes(queue),
-    )) {
-      entries.forEach(({frame}) => frame.release());
-    }
+    this.queues
+      .filter(queue => !queues.includes(queue))
+      .forEach(queue => queue.releaseFrames());
     this.queues = queues;
   }
 
   /** From 0 for an empty queue to 1 for one that has its whole share of the budget. */
-  private getFullness({entries}: FrameQueue): number {
+  private getFullness(queue: FrameQueue): number {
+    const {entries} = queue;
     if (entries.length === 0) {
       return 0;
     }
-    const {width, height} = entries[0].frame;
     const affordableCount = Math.floor(
-      MAX_QUEUED_BYTES /
-        this.queues.length /
-        (width * height * BYTES_PER_PIXEL),
+      MAX_QUEUED_BYTES / this.queues.length / queue.getFrameByteCount(),
     );
     return entries.length / clamp(affordableCount, 1, MAX_FRAME_OFFSET);
   }
@@ -120,7 +113,7 @@ export class SharedDecoder {
     }
     // A clip holds its first frame where a transition starts before its footage.
     for (let offset = entries.length; offset <= MAX_FRAME_OFFSET; offset++) {
-      const sourceUs = this.predictSourceUs?.(request, offset);
+      const sourceUs = this.readAhead?.predictSourceUs(request, offset);
       if (
         sourceUs === undefined ||
         sourceUs > entries[entries.length - 1].sourceUs
@@ -138,7 +131,9 @@ export class SharedDecoder {
           this.getFullness(queue) <= REFILL_FULLNESS &&
           this.findNextSourceUs(queue) !== undefined,
       )
-      .sort((a, b) => a.entries.length - b.entries.length)[0];
+      .sort(
+        (a, b) => a.entries.length - b.entries.length || a.turn - b.turn,
+      )[0];
   }
 
   private async fillQueues(): Promise<void> {
@@ -147,6 +142,7 @@ export class SharedDecoder {
       queue;
       queue = this.findNeediestQueue()
     ) {
+      queue.turn = ++this.turnCount;
       const lease = new DecoderLease(this.decoder, queue.request);
       try {
         await this.fillQueue(queue, lease);
@@ -159,20 +155,32 @@ export class SharedDecoder {
     this.fillTask = null;
   }
 
+  /** In real time, a slow decoder may never fill a queue, and a clip with nothing to show holds up the film. */
+  private isTurnOver(frameCount: number): boolean {
+    return (
+      this.readAhead?.isRealTime === true &&
+      (frameCount >= MAX_FRAME_OFFSET ||
+        this.queues.some(queue => !this.findShownFrame(queue)))
+    );
+  }
+
   private async fillQueue(
     queue: FrameQueue,
     lease: DecoderLease,
   ): Promise<void> {
     for (
-      let sourceUs = this.findNextSourceUs(queue);
-      sourceUs !== undefined;
-      sourceUs = this.findNextSourceUs(queue)
+      let frameCount = 0;
+      frameCount === 0 || !this.isTurnOver(frameCount);
+      frameCount++
     ) {
+      const sourceUs = this.findNextSourceUs(queue);
+      if (sourceUs === undefined) {
+        return;
+      }
       const frame = await lease.decodeFrame({...queue.request, sourceUs});
       try {
         if (this.queues.includes(queue)) {
-          queue.entries.push({sourceUs, frame: this.copyFrame(frame)});
-          dropStaleEntries(queue);
+          queue.addFrame(sourceUs, this.copyFrame(frame));
         }
       } finally {
         frame.release();
