@@ -79,7 +79,7 @@ test('in its hold, every preset looks as if each letter were animated', async ()
     resources.runInScope(() =>
       drawTextFrame(
         canvas,
-        {...frame, prefersPicture: false},
+        {...frame, prefersPicture: false, isInsidePicture: true},
         1,
         scene,
         resources,
@@ -129,6 +129,30 @@ test.each([
     expect(await countGlyphDraws(clips)).toBe(0);
   },
 );
+
+test('every preset looks the same while it turns as when it stands at that angle', async () => {
+  const differingIds = [];
+  for (const {id} of TEXT_PRESETS) {
+    const render = async fields =>
+      downscaleImage(
+        await app.renderImage(buildTitleFilm({presetId: id}, fields), 2100, {
+          shortSide: 216,
+        }),
+        6,
+      );
+    // Skia thickens the edges of small letters, and less so in an oversampled picture.
+    if (getMaxError(await render(TURN), await render({rotation: 18})) > 36) {
+      differingIds.push(id);
+    }
+  }
+  expect(differingIds).toEqual([]);
+});
+
+test('moving rays blur no letter again', async () => {
+  const payload = {presetId: 'god-rays', text: 'Rays'};
+  // Four letters, each with a shade, an edge and a face, but none of its twelve rays.
+  expect(await countGlyphDraws([buildTitle('a', {payload})])).toBe(4 * 3);
+});
 
 test('a fast zoom makes no picture', async () => {
   const keyframes = buildKeyframes('scale', {59: 1.02, 62: 1.38});

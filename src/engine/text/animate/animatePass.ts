@@ -13,6 +13,7 @@ import {
 import {mixColors} from '@/engine/text/scene/Palette';
 import type {PassTemplate} from '@/engine/text/template';
 import {clamp} from '@/utils/math';
+import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {
   MIN_VISIBLE_OPACITY,
   addWipe,
@@ -29,9 +30,20 @@ const MAX_SOLID_OP_COUNT = 480;
 /** A soft pass ignores its piece's mask, and fades out over this distance from rest instead. */
 const MASK_FADE_EM = 0.25;
 
+const hasSteadyPaint = memoizeByIdentity(
+  (pass: PassTemplate) =>
+    !pass.gradient &&
+    !pass.sweep &&
+    pass.shade === 0 &&
+    [...pass.in, ...pass.after, ...pass.hold, ...pass.out].every(({curves}) =>
+      curves.every(({channel}) => channel !== 'blur'),
+    ),
+);
+
 /** Emits the draw calls of one pass over the pieces of a text. */
 class PassAnimator {
   private readonly isFace: boolean;
+  private readonly hasSteadyPaint: boolean;
 
   constructor(
     private readonly pass: PassTemplate,
@@ -39,6 +51,7 @@ class PassAnimator {
     private readonly ops: DrawOp[],
   ) {
     this.isFace = pass === text.scene.template.face;
+    this.hasSteadyPaint = !this.isFace && hasSteadyPaint(pass);
   }
 
   addSingle(
@@ -191,6 +204,11 @@ class PassAnimator {
       opacity,
       strokeWidth: this.pass.stroke * em,
       blurSigma: blur > 0 ? blur * em : 0,
+      hasSteadyBlur:
+        blur > 0 &&
+        blur === pose.blur &&
+        this.hasSteadyPaint &&
+        state.glyphs === piece.glyphs,
       isFace: this.isFace,
     });
   }

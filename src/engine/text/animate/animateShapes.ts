@@ -96,6 +96,7 @@ export function animateShapes(
       opacity,
       strokeWidth,
       blurSigma: Math.max(0, pose.blur) * em,
+      hasSteadyBlur: false,
       isFace: false,
     });
   }

@@ -9,6 +9,7 @@ import {
   applyPose,
   createLayerSpace,
   isMirrored,
+  isOnlyMoved,
 } from '@/engine/text/motion/space';
 import {isRevealed} from '@/engine/text/presets';
 import type {TextScene} from '@/engine/text/scene/textScene';
@@ -30,8 +31,10 @@ export interface TextFrame {
   opacity: number;
   /** Output pixels per unit of the layer's plane. */
   pixelScale: number;
-  /** Whether resting letters are better drawn from a kept picture. */
+  /** Whether resting letters and blurs are better drawn from kept pictures. */
   prefersPicture: boolean;
+  /** A picture cannot be drawn from others, which may share its texture. */
+  isInsidePicture?: boolean;
 }
 
 function createClock(
@@ -133,12 +136,11 @@ export function animateText(
     plainGlyphs &&
     (!isRevealed(props.revealUnit) || layer.contentTimeMs >= timing.inEndMs)
   ) {
-    const op = getRestingOp(scene);
     return {
-      ops: [op],
+      ops: [getRestingOp(scene)],
       opacity: 1,
       pixelScale,
-      prefersPicture: isTurningOrZoomingSlowly(layer, op.matrix),
+      prefersPicture: isTurningOrZoomingSlowly(layer, false),
     };
   }
   const text = createTextState(scene, layer, frameSize, pixelScale);
@@ -146,6 +148,9 @@ export function animateText(
     ops: listOps(text),
     opacity: Math.min(1, text.pose.opacity),
     pixelScale,
-    prefersPicture: isTurningOrZoomingSlowly(layer, text.space.matrix),
+    prefersPicture: isTurningOrZoomingSlowly(
+      layer,
+      scene.template.text.hold.length > 0 && !isOnlyMoved(text.space.matrix),
+    ),
   };
 }

@@ -49,6 +49,8 @@ export interface DrawOp {
   opacity: number;
   strokeWidth: number;
   blurSigma: number;
+  /** Whether the same glyphs recur from frame to frame with this blur, stroke and colour. */
+  hasSteadyBlur: boolean;
   /** Colour emoji keep their own colours, so only the face draws them. */
   isFace: boolean;
 }

@@ -1,12 +1,8 @@
 import {evaluateProperty, getPropertyRate} from '@/engine/film/animation';
-import {hasPerspective, type Matrix3} from '@/engine/geometry/matrix3';
+import {hasPerspective} from '@/engine/geometry/matrix3';
 import type {PlannedLayer} from '@/engine/render/types';
 import {NEUTRAL_POSE, type Channel} from '@/engine/text/motion/pose';
-import {
-  IDENTITY_MATRIX,
-  isInFrontOfLens,
-  isOnlyMoved,
-} from '@/engine/text/motion/space';
+import {IDENTITY_MATRIX, isInFrontOfLens} from '@/engine/text/motion/space';
 import type {TextScene} from '@/engine/text/scene/textScene';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {OPAQUE_WHITE, getOpsBounds, type DrawOp} from './drawOps';
@@ -79,14 +75,15 @@ export const getRestingOp = memoizeByIdentity((scene: TextScene): DrawOp => {
     opacity: 1,
     strokeWidth: 0,
     blurSigma: 0,
+    hasSteadyBlur: false,
     isFace: false,
   };
 });
 
-/** Whether the layer, or its text under `textMatrix`, is turning or slowly changing its size on screen. */
+/** Whether the layer, or its text within it, is turning or slowly changing its size on screen. */
 export function isTurningOrZoomingSlowly(
   {clip, clipFrame, matrix, approachRate}: PlannedLayer,
-  textMatrix: Matrix3,
+  isTextDrifting: boolean,
 ): boolean {
   const scaleRate = getPropertyRate(clip, 'scale', clipFrame);
   const zoomRate = Math.abs(
@@ -97,7 +94,7 @@ export function isTurningOrZoomingSlowly(
     zoomRate < MAX_SLOW_ZOOM_RATE &&
     !hasPerspective(matrix) &&
     (zoomRate > MIN_RATE ||
-      !isOnlyMoved(textMatrix) ||
+      isTextDrifting ||
       Math.abs(getPropertyRate(clip, 'rotation', clipFrame)) > MIN_RATE)
   );
 }

@@ -13,8 +13,9 @@ import {groupAdjacent} from '@/engine/text/layout/groupAdjacent';
 import {IDENTITY_MATRIX} from '@/engine/text/motion/space';
 import type {TextScene} from '@/engine/text/scene/textScene';
 import {applyClipsAndMatrix} from './applyClipsAndMatrix';
+import {drawBlurPicture, suitsBlurPicture} from './blurPicture';
 import {drawFigure} from './drawFigure';
-import {drawParagraphRuns} from './drawParagraphRuns';
+import {drawGlyphSet} from './drawGlyphSet';
 import {saveBoundedLayer} from '@/engine/render/saveBoundedLayer';
 import {drawLetterPicture} from './letterPicture';
 import {drawReduced, getReducedScale} from './reducedBlur';
@@ -77,26 +78,11 @@ function drawOps(
       );
       continue;
     }
-    for (let runIndex = 0; runIndex < content.runs.length; runIndex++) {
-      const {glyphIds, positions, font} = content.runs[runIndex];
-      canvas.drawGlyphs(
-        glyphIds,
-        positions,
-        0,
-        0,
-        font,
-        textPaint.configure(op, opacity),
-      );
-    }
-    if (content.paragraphRuns.length > 0) {
-      drawParagraphRuns(
-        canvas,
-        op,
-        content.paragraphRuns,
-        opacity,
-        scene.store,
-        resources,
-      );
+    if (!(
+      suitsBlurPicture(op, frame) &&
+      drawBlurPicture(canvas, op, content, opacity, scene.store, resources)
+    )) {
+      drawGlyphSet(canvas, op, content, opacity, scene.store, resources);
     }
   }
   if (isSaved) {
@@ -112,7 +98,8 @@ function drawFrameOps(
   resources: RenderResources,
 ): void {
   const {ops, pixelScale} = frame;
-  const getScale = (op: DrawOp): number => getReducedScale(op, pixelScale);
+  const getScale = (op: DrawOp): number =>
+    suitsBlurPicture(op, frame) ? 0 : getReducedScale(op, pixelScale);
   if (!ops.some(op => op.blurSigma > 0 && getScale(op) > 0)) {
     return drawOps(canvas, frame, opacity, scene, resources);
   }
@@ -150,11 +137,12 @@ function drawRestingLetters(
       op,
       opacity,
       pixelScale,
+      scene.pieces[0].line.baseline,
       resources,
       (target, scale) =>
         drawFrameOps(
           target,
-          {...letters, pixelScale: scale},
+          {...letters, pixelScale: scale, isInsidePicture: true},
           1,
           scene,
           resources,

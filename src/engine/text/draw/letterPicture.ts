@@ -15,7 +15,7 @@ const BORDER_PX = 3;
 const MAX_SIDE_PX = 4096;
 const MAX_PIXEL_COUNT = 4_000_000;
 
-interface LetterPicture extends AtlasPicture {
+export interface LetterPicture extends AtlasPicture {
   /** In the letters' own coordinates. */
   bounds: Rect;
 }
@@ -33,14 +33,17 @@ function getPictureScale(pixelScale: number): number {
   return MIN_OVERSAMPLING * 2 ** (step / SCALES_PER_OCTAVE);
 }
 
-function createPicture(
+/** Returns null when it would be empty or too large. Skia rounds baselines to whole pixels, so `baseline` is put on one. */
+export function createPicture(
   ink: Rect,
   scale: number,
   resources: RenderResources,
   drawLetters: DrawLetters,
+  baseline = 0,
 ): LetterPicture | null {
-  const {x, y, ...size} = outsetRect(scaleRect(ink, scale), BORDER_PX);
-  const [width, height] = [size.width, size.height].map(Math.ceil);
+  const {x, ...area} = outsetRect(scaleRect(ink, scale), BORDER_PX);
+  const y = baseline * scale - Math.round(baseline * scale - area.y);
+  const [width, height] = [area.width, area.height].map(Math.ceil);
   if (
     scale === 0 ||
     Math.max(width, height) > MAX_SIDE_PX ||
@@ -68,6 +71,7 @@ export function drawLetterPicture(
   op: DrawOp,
   opacity: number,
   pixelScale: number,
+  baseline: number,
   resources: RenderResources,
   drawLetters: DrawLetters,
 ): boolean {
@@ -75,7 +79,7 @@ export function drawLetterPicture(
   const pictures = getPicturesByScale(op.content);
   let picture = pictures.get(scale);
   if (picture === undefined || picture?.page.isDisposed) {
-    picture = createPicture(op.rect, scale, resources, drawLetters);
+    picture = createPicture(op.rect, scale, resources, drawLetters, baseline);
     pictures.set(scale, picture);
   }
   if (picture) {
