@@ -17,7 +17,7 @@ const MIN_SIGMA = 1;
 
 const getEntries = memoizeByIdentity<
   GlyphSet,
-  {op: DrawOp; picture: LetterPicture | null}[]
+  {op: DrawOp; picture?: LetterPicture | null}[]
 >(() => []);
 
 export function suitsBlurPicture(op: DrawOp, frame: TextFrame): boolean {
@@ -48,11 +48,11 @@ export function drawBlurPicture(
       blurSigma === op.blurSigma &&
       strokeWidth === op.strokeWidth,
   );
-  if (!entry || entry.picture?.page.isDisposed) {
-    if (!entry) {
-      entry = {op, picture: null};
-      entries.push(entry);
-    }
+  if (!entry) {
+    entry = {op};
+    entries.push(entry);
+  }
+  if (entry.picture === undefined || entry.picture?.page.isDisposed) {
     entry.picture = createPicture(
       getLocalBounds(op),
       PICTURE_SIGMA_PX / op.blurSigma,
