@@ -29,7 +29,7 @@ export function createGradientShader(
 }
 
 /** The one paint of all text. It calls Skia only for the settings that differ from the previous op's. */
-class TextPaint {
+export class TextPaint {
   private readonly paint: SkPaint;
   private readonly blendedColor = new Float32Array(4);
   private color: SkColor | null = null;

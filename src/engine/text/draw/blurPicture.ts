@@ -8,6 +8,7 @@ import {isOnlyMoved} from '@/engine/text/motion/space';
 import {memoizeByIdentity} from '@/utils/memoizeByIdentity';
 import {drawGlyphSet} from './drawGlyphSet';
 import {createPicture, type LetterPicture} from './letterPicture';
+import {getTextPaint} from './TextPaint';
 
 // A blurred letter has no fine detail, so one small picture of it serves every size and angle.
 
@@ -58,7 +59,15 @@ export function drawBlurPicture(
       PICTURE_SIGMA_PX / op.blurSigma,
       resources,
       target =>
-        drawGlyphSet(target, {...op, opacity: 1}, glyphs, 1, store, resources),
+        drawGlyphSet(
+          target,
+          {...op, opacity: 1},
+          glyphs,
+          1,
+          getTextPaint(resources),
+          store,
+          resources,
+        ),
       glyphs.runs[0]?.positions[0].y,
     );
   }

@@ -3,17 +3,17 @@ import type {RenderResources} from '@/engine/render/RenderResources';
 import type {DrawOp} from '@/engine/text/animate/drawOps';
 import type {GlyphSet, GlyphStore} from '@/engine/text/layout/GlyphStore';
 import {drawParagraphRuns} from './drawParagraphRuns';
-import {getTextPaint} from './TextPaint';
+import type {TextPaint} from './TextPaint';
 
 export function drawGlyphSet(
   canvas: SkCanvas,
   op: DrawOp,
   {runs, paragraphRuns}: GlyphSet,
   opacity: number,
+  textPaint: TextPaint,
   store: GlyphStore,
   resources: RenderResources,
 ): void {
-  const textPaint = getTextPaint(resources);
   for (let runIndex = 0; runIndex < runs.length; runIndex++) {
     const {glyphIds, positions, font} = runs[runIndex];
     canvas.drawGlyphs(

@@ -78,11 +78,20 @@ function drawOps(
       );
       continue;
     }
-    if (!(
+    const isDrawn =
+      op.blurSigma > 0 &&
       suitsBlurPicture(op, frame) &&
-      drawBlurPicture(canvas, op, content, opacity, scene.store, resources)
-    )) {
-      drawGlyphSet(canvas, op, content, opacity, scene.store, resources);
+      drawBlurPicture(canvas, op, content, opacity, scene.store, resources);
+    if (!isDrawn) {
+      drawGlyphSet(
+        canvas,
+        op,
+        content,
+        opacity,
+        textPaint,
+        scene.store,
+        resources,
+      );
     }
   }
   if (isSaved) {
@@ -129,7 +138,6 @@ function drawRestingLetters(
   resources: RenderResources,
 ): void {
   const pixelScale = letters.pixelScale * getMaxScale(op.matrix);
-
   const isDrawn =
     letters.prefersPicture &&
     drawLetterPicture(
