@@ -41,7 +41,7 @@ export interface RenderOptions {
   /** The output scale that sizes decoded frames, so that resizing the surface reopens no decoder. */
   decodeScale?: number;
   decoderCapacity?: number;
-  /** Frees the stills and layouts that this many frames have not used. By default they stay while there is room. */
+  /** Frees the stills, layouts and surfaces that this many frames have not used. By default they stay while there is room. */
   maxIdleFrameCount?: number;
   scrubbing?: Scrubbing;
   /** By default, media that fails to decode draws as a placeholder. */
